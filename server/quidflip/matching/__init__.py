@@ -1,0 +1,1 @@
+"""Title parsing and comparable selection: pure functions over vocabulary files."""
