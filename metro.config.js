@@ -1,0 +1,20 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
+
+const defaultConfig = getDefaultConfig(__dirname);
+const { assetExts, sourceExts } = defaultConfig.resolver;
+
+module.exports = withSentryConfig(
+  mergeConfig(defaultConfig, {
+    transformer: {
+      babelTransformerPath: require.resolve(
+        'react-native-svg-transformer/react-native',
+      ),
+    },
+    resolver: {
+      assetExts: assetExts.filter(extension => extension !== 'svg'),
+      sourceExts: [...sourceExts, 'svg'],
+      blockList: [/[/\\]\.venv[/\\]/],
+    },
+  }),
+);

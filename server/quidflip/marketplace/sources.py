@@ -1,0 +1,7 @@
+from typing import Protocol
+
+
+class ListingSource(Protocol): ...
+
+
+class SoldSource(Protocol): ...

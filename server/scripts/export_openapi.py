@@ -1,0 +1,16 @@
+"""Write the production API's description to openapi.json."""
+
+import json
+from pathlib import Path
+from unittest.mock import Mock
+
+from quidflip.adapters import Adapters
+from quidflip.main import create_app
+from quidflip.settings import Settings
+
+OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
+
+if __name__ == "__main__":
+    settings = Settings.model_construct(database_url="postgresql://")
+    app = create_app(settings, Adapters(mailer=Mock()))
+    OUTPUT_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n")
