@@ -29,17 +29,17 @@ export type PaywallParams =
   | { reason: 'daily_limit'; hasNextFlip: boolean }
   | { reason: 'unlock'; listingId: string };
 
+export type FlipReference = { listingId: string } | { savedFlipId: string };
+
 export type RootStackParamList = {
   Onboarding: undefined;
   SignIn: undefined;
   VerifyCode: { email: string };
   Location: { reason: LocationReason };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  CardDetail:
-    | { listingId: string }
-    | { savedFlipId: string }
-    | { checkId: string };
-  MessageSeller: { listingId: string } | { savedFlipId: string };
+  CardDetail: FlipReference;
+  CheckResult: { checkId: string };
+  MessageSeller: FlipReference;
   ListingBrowser: { url: string };
   SearchEditor: { searchId?: string } | undefined;
   Paywall: PaywallParams;
