@@ -1,0 +1,10 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type ToastType = 'success' | 'error' | 'info';
+
+/** Shows `message` in the topmost ToastHost and announces it to screen readers. */
+export const showToast = (type: ToastType, message: string): void => {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+};
