@@ -5,7 +5,7 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Engine, make_url
-from sqlmodel import create_engine
+from sqlmodel import Session, create_engine, func, select
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
@@ -22,6 +22,11 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+def acquire_advisory_lock(session: Session, key: str) -> None:
+    """Wait for the lock named key and hold it until the transaction ends."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 def migrate_database(engine: Engine) -> None:

@@ -1,10 +1,10 @@
 """Dependencies shared by the routers. Those that never block are async to avoid a thread switch."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, Request, params
 from sqlmodel import Session
 
 from quidflip.adapters import Adapters
@@ -37,6 +37,19 @@ AppAdapters = Annotated[Adapters, Depends(get_adapters)]
 DatabaseSession = Annotated[
     Session, Depends(open_session, scope="function", max_concurrency=POOL_SIZE)
 ]
+
+
+async def hold_concurrency_slot() -> AsyncIterator[None]:
+    yield
+
+
+def create_concurrency_limit() -> params.Depends:
+    """Return a route dependency that stops a slow external system from taking every session."""
+    return params.Depends(hold_concurrency_slot, scope="function", max_concurrency=POOL_SIZE // 3)
+
+
+MAIL_CONCURRENCY_LIMIT = create_concurrency_limit()
+SOLD_FEED_CONCURRENCY_LIMIT = create_concurrency_limit()
 
 
 async def get_request_time(adapters: AppAdapters) -> datetime:

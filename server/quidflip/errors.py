@@ -1,5 +1,6 @@
 """The base of every error that the API reports to its callers."""
 
+from collections.abc import Mapping
 from http import HTTPStatus
 from typing import ClassVar
 
@@ -9,8 +10,18 @@ class QuidflipError(Exception):
 
     status_code: ClassVar[HTTPStatus]
     code: ClassVar[str]
+    headers: Mapping[str, str] | None = None
 
 
 class NotFoundError(QuidflipError):
     status_code = HTTPStatus.NOT_FOUND
     code = "not_found"
+
+
+class InvalidSessionError(QuidflipError):
+    status_code = HTTPStatus.UNAUTHORIZED
+    code = "invalid_session"
+
+    def __init__(self) -> None:
+        super().__init__("the bearer token is missing, expired or revoked")
+        self.headers = {"WWW-Authenticate": "Bearer"}

@@ -16,12 +16,14 @@ from quidflip.deck.router import router as deck_router
 from quidflip.entitlements.router import router as entitlements_router
 from quidflip.errors import QuidflipError
 from quidflip.flips.router import router as flips_router
+from quidflip.health.router import router as health_router
 from quidflip.profit.router import router as profit_router
 from quidflip.schemas import ErrorResponse
 from quidflip.searches.router import router as searches_router
 from quidflip.settings import Settings
 
 ROUTERS = (
+    health_router,
     auth_router,
     accounts_router,
     entitlements_router,

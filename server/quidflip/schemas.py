@@ -23,6 +23,8 @@ MoneyInput = Annotated[
 # Text in a request. PostgreSQL cannot store a NUL character.
 TextInput = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 
+RadiusMiles = Annotated[int, Field(ge=1, le=100)]
+
 
 def get_json_field_name(field_name: str) -> str:
     return to_camel(field_name).replace("Gbp", "GBP")

@@ -2,7 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Relationship, SQLModel
+
+from quidflip.entitlements.models import Entitlement
+from quidflip.geography.distance import Position
 
 
 class LocationSource(StrEnum):
@@ -21,3 +24,11 @@ class User(SQLModel, table=True):
     postcode: str | None = None
     location_source: LocationSource | None = None
     default_radius_miles: int = 10
+
+    entitlement: Entitlement = Relationship(passive_deletes="all")
+
+    @property
+    def position(self) -> Position | None:
+        if self.home_lat is None or self.home_lng is None:
+            return None
+        return Position(self.home_lat, self.home_lng)
