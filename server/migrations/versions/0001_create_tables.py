@@ -31,6 +31,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("email"),
     )
     op.create_table(
+        "comparable_set",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sale_ids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "fee_rate",
+        sa.Column("category", sa.String(), nullable=False),
+        sa.Column("final_value_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("per_order_fee_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("category"),
+    )
+    op.create_table(
         "listing",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("source_url", sa.String(), nullable=False),
@@ -42,8 +57,68 @@ def upgrade() -> None:
         sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("description", sa.String(), nullable=False),
         sa.Column("seller_display", sa.String(), nullable=False),
+        sa.Column("repost_key", sa.Uuid(), nullable=False),
+        sa.Column("sold_query", sa.String(), nullable=True),
+        sa.Column("product_key", sa.String(), nullable=False),
+        sa.Column("is_imported", sa.Boolean(), nullable=False),
+        sa.Column("missing_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "pending_reason",
+            sa.Enum("changed", "outdated", name="pendingreason", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("no_card_reason", sa.String(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_listing_feed_position",
+        "listing",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_imported"),
+    )
+    op.create_index(
+        "ix_listing_pending",
+        "listing",
+        ["pending_reason", "product_key"],
+        unique=False,
+        postgresql_where=sa.text("pending_reason IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_listing_sold_query"), "listing", ["sold_query"], unique=False)
+    op.create_table(
+        "postage_rate",
+        sa.Column(
+            "parcel_band",
+            sa.Enum(
+                "large_letter",
+                "small",
+                "medium",
+                "large",
+                "collection_only",
+                name="parcelband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("postage_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint("parcel_band"),
+    )
+    op.create_table(
+        "rate_limit_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("limit_name", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_rate_limit_event_subject",
+        "rate_limit_event",
+        ["subject", "limit_name", "expires_at"],
+        unique=False,
     )
     op.create_table(
         "refresh_scope",
@@ -79,6 +154,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("query"),
     )
     op.create_table(
+        "sign_in_code",
+        sa.Column("email_hash", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash"),
+    )
+    op.create_table(
         "source_pause",
         sa.Column("source_name", sa.Enum("LISTINGS", "SALES", name="sourcename"), nullable=False),
         sa.Column("resume_at", sa.DateTime(timezone=True), nullable=False),
@@ -102,6 +186,29 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.create_index("ix_alert_user_id_sent_at", "alert", ["user_id", "sent_at"], unique=False)
+    op.create_table(
+        "auth_session",
+        sa.Column("token_hash", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token_hash"),
+    )
+    op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "entitlement",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan", sa.Enum("NONE", "MONTHLY", "YEARLY", name="plan"), nullable=False),
+        sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_used_trial", sa.Boolean(), nullable=False),
+        sa.Column("unlock_credits", sa.Integer(), nullable=False),
+        sa.Column("daily_free_viewed", sa.Integer(), nullable=False),
+        sa.Column("daily_reset_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("unlock_credits >= 0", name="ck_entitlement_credits"),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
     op.create_table(
         "listing_confirmation",
         sa.Column("listing_id", sa.String(), nullable=False),
@@ -151,6 +258,138 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(op.f("ix_saved_search_user_id"), "saved_search", ["user_id"], unique=False)
+    op.create_table(
+        "store_transaction",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_store_transaction_user_id"), "store_transaction", ["user_id"], unique=False
+    )
+    op.create_table(
+        "valuation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("matched_query", sa.String(), nullable=False),
+        sa.Column("asking_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sold_median_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("lower_quartile_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("upper_quartile_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("sold_sample_count", sa.Integer(), nullable=False),
+        sa.Column("exclusion_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("final_value_rate", sa.Numeric(precision=5, scale=4), nullable=False),
+        sa.Column("per_order_fee_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("fees_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column(
+            "parcel_band",
+            sa.Enum(
+                "large_letter",
+                "small",
+                "medium",
+                "large",
+                "collection_only",
+                name="parcelband",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("postage_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("profit_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("roi_pct", sa.Numeric(precision=14, scale=1), nullable=True),
+        sa.Column(
+            "issues",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "faulty_words",
+                    "locked_words",
+                    "too_cheap",
+                    "low_sample",
+                    "no_photo",
+                    "stale_post",
+                    "far_away",
+                    name="issue",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("computed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("listing_id", sa.String(), nullable=False),
+        sa.Column("comparable_set_id", sa.Uuid(), nullable=False),
+        sa.Column("figures_digest", sa.Uuid(), nullable=False),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["comparable_set_id"],
+            ["comparable_set.id"],
+        ),
+        sa.ForeignKeyConstraint(["listing_id"], ["listing.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_valuation_comparable_set_id"), "valuation", ["comparable_set_id"], unique=False
+    )
+    op.create_index(op.f("ix_valuation_listing_id"), "valuation", ["listing_id"], unique=False)
+    op.create_index(
+        "ix_valuation_superseded_at",
+        "valuation",
+        ["superseded_at"],
+        unique=False,
+        postgresql_where=sa.text("superseded_at IS NOT NULL"),
+    )
+    op.create_table(
+        "deck_entry",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("listing_id", sa.String(), nullable=False),
+        sa.Column("valuation_id", sa.Uuid(), nullable=False),
+        sa.Column("repost_key", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("profit_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("roi_pct", sa.Numeric(precision=14, scale=1), nullable=False),
+        sa.Column("flip_score", sa.SmallInteger(), nullable=False),
+        sa.Column("far_away_score", sa.SmallInteger(), nullable=False),
+        sa.Column("title_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["listing_id"], ["listing.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["valuation_id"], ["valuation.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("listing_id"),
+    )
+    op.create_index(
+        "ix_deck_entry_far_away_score",
+        "deck_entry",
+        ["far_away_score", "id", "lat", "lng", "profit_gbp"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_deck_entry_flip_score",
+        "deck_entry",
+        ["flip_score", "id", "lat", "lng", "profit_gbp"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_deck_entry_profit_gbp", "deck_entry", ["profit_gbp", "id", "lat", "lng"], unique=False
+    )
+    op.create_index(
+        "ix_deck_entry_roi_pct",
+        "deck_entry",
+        ["roi_pct", "id", "lat", "lng", "profit_gbp"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_deck_entry_title_tokens",
+        "deck_entry",
+        ["title_tokens"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_deck_entry_valuation_id"), "deck_entry", ["valuation_id"], unique=False
+    )
     op.create_table(
         "search_summary",
         sa.Column("search_id", sa.Uuid(), nullable=False),
