@@ -25,3 +25,23 @@ class InvalidSessionError(QuidflipError):
     def __init__(self) -> None:
         super().__init__("the bearer token is missing, expired or revoked")
         self.headers = {"WWW-Authenticate": "Bearer"}
+
+
+class InvalidRequestError(QuidflipError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_request"
+
+
+class BodyTooLargeError(QuidflipError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "body_too_large"
+
+
+class DatabaseUnavailableError(QuidflipError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "database_unavailable"
+
+
+class InternalError(QuidflipError):
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = "internal_error"

@@ -3,24 +3,28 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI, Request
-from fastapi.responses import JSONResponse
+from fastapi import FastAPI
 
 from quidflip.accounts.router import router as accounts_router
 from quidflip.adapters import Adapters
 from quidflip.alerts.router import router as alerts_router
 from quidflip.auth.router import router as auth_router
 from quidflip.checks.router import router as checks_router
-from quidflip.database import create_database_engine
+from quidflip.database import create_database_engine, set_statement_timeout
 from quidflip.deck.router import router as deck_router
 from quidflip.entitlements.router import router as entitlements_router
-from quidflip.errors import QuidflipError
+from quidflip.error_handlers import add_error_handlers
 from quidflip.flips.router import router as flips_router
 from quidflip.health.router import router as health_router
+from quidflip.logs import AccessLogMiddleware
 from quidflip.profit.router import router as profit_router
+from quidflip.rate_limits.middleware import RequestLimitMiddleware
 from quidflip.schemas import ErrorResponse
 from quidflip.searches.router import router as searches_router
 from quidflip.settings import Settings
+
+# The app abandons a request after 8 seconds, so a longer statement only holds a connection.
+STATEMENT_TIMEOUT_MS = 10_000
 
 ROUTERS = (
     health_router,
@@ -38,6 +42,7 @@ ROUTERS = (
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     engine = create_database_engine(settings.database_url)
+    set_statement_timeout(engine, STATEMENT_TIMEOUT_MS)
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -48,6 +53,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         title="Quidflip",
         version="1.0.0",
         lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        redirect_slashes=False,
+        max_body_size=settings.max_body_bytes,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
     )
@@ -55,10 +64,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.engine = engine
 
-    @app.exception_handler(QuidflipError)
-    async def handle_error(_request: Request, error: QuidflipError) -> JSONResponse:
-        return JSONResponse({"code": error.code, "detail": str(error)}, error.status_code)
-
+    add_error_handlers(app)
+    app.add_middleware(RequestLimitMiddleware, settings=settings)
+    app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app
