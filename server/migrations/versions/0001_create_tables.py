@@ -60,8 +60,6 @@ def upgrade() -> None:
         sa.Column("repost_key", sa.Uuid(), nullable=False),
         sa.Column("sold_query", sa.String(), nullable=True),
         sa.Column("product_key", sa.String(), nullable=False),
-        sa.Column("is_imported", sa.Boolean(), nullable=False),
-        sa.Column("missing_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
@@ -71,13 +69,6 @@ def upgrade() -> None:
         ),
         sa.Column("no_card_reason", sa.String(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
-    )
-    op.create_index(
-        "ix_listing_feed_position",
-        "listing",
-        ["lat", "lng"],
-        unique=False,
-        postgresql_where=sa.text("NOT is_imported"),
     )
     op.create_index(
         "ix_listing_pending",
@@ -354,6 +345,7 @@ def upgrade() -> None:
         sa.Column("far_away_score", sa.SmallInteger(), nullable=False),
         sa.Column("title_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["listing_id"], ["listing.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["valuation_id"], ["valuation.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
@@ -387,6 +379,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_index(op.f("ix_deck_entry_updated_at"), "deck_entry", ["updated_at"], unique=False)
     op.create_index(
         op.f("ix_deck_entry_valuation_id"), "deck_entry", ["valuation_id"], unique=False
     )
