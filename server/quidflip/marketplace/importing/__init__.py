@@ -1,0 +1,1 @@
+"""CSV import of listings and sales."""
