@@ -98,6 +98,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("parcel_band"),
     )
     op.create_table(
+        "product_name",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("words", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("sale_count", sa.Integer(), nullable=False),
+        sa.Column("last_sold_at", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+    )
+    op.create_index(
+        "ix_product_name_sale_count",
+        "product_name",
+        ["sale_count"],
+        unique=False,
+        postgresql_where=sa.text("sale_count >= 3"),
+    )
+    op.create_index(
+        "ix_product_name_words",
+        "product_name",
+        ["words"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("sale_count >= 3"),
+    )
+    op.create_table(
         "rate_limit_event",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("subject", sa.String(), nullable=False),
@@ -187,6 +211,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
     op.create_table(
+        "card_view",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["listing_id"], ["listing.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "listing_id"),
+    )
+    op.create_index(op.f("ix_card_view_listing_id"), "card_view", ["listing_id"], unique=False)
+    op.create_table(
         "entitlement",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("plan", sa.Enum("NONE", "MONTHLY", "YEARLY", name="plan"), nullable=False),
@@ -226,6 +259,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("scope_id"),
     )
     op.create_table(
+        "saved_flip",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.String(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("SAVED", "CONTACTED", "BOUGHT", "SOLD", "PASSED", name="flipstatus"),
+            nullable=False,
+        ),
+        sa.Column("estimated_profit_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("was_saved_while_subscribed", sa.Boolean(), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("offer_gbp", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("collect_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_gbp", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("bought_on", sa.Date(), nullable=True),
+        sa.Column("sold_gbp", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("sold_on", sa.Date(), nullable=True),
+        sa.Column("fees_gbp", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("postage_gbp", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column(
+            "listing_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("evidence", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+        sa.UniqueConstraint("listing_id", "user_id", name="uq_saved_flip_listing_id"),
+    )
+    op.create_index(
+        "ix_saved_flip_saved_at", "saved_flip", ["user_id", "saved_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_saved_flip_status", "saved_flip", ["user_id", "status", "saved_at", "id"], unique=False
+    )
+    op.create_table(
         "saved_search",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -259,6 +332,36 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_store_transaction_user_id"), "store_transaction", ["user_id"], unique=False
     )
+    op.create_table(
+        "swipe",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.String(), nullable=False),
+        sa.Column("repost_key", sa.Uuid(), nullable=False),
+        sa.Column("direction", sa.Enum("RIGHT", "LEFT", name="swipedirection"), nullable=False),
+        sa.Column("swiped_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_swipe_listing_id", "swipe", ["listing_id", "user_id"], unique=False)
+    op.create_index("ix_swipe_repost_key", "swipe", ["repost_key", "user_id"], unique=False)
+    op.create_table(
+        "undone_swipe",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_table(
+        "unlock",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.String(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("unlocked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "listing_id"),
+    )
+    op.create_index(op.f("ix_unlock_listing_id"), "unlock", ["listing_id"], unique=False)
     op.create_table(
         "valuation",
         sa.Column("id", sa.Uuid(), nullable=False),
