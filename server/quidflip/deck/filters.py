@@ -2,8 +2,13 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
-from enum import StrEnum
+from enum import Enum, StrEnum, auto
 from uuid import UUID
+
+from quidflip.geography.distance import Position
+
+BEST_NEARBY_NAME = "Best nearby"
+BEST_NEARBY_MIN_PROFIT_GBP = Decimal(5)
 
 
 class DeckSort(StrEnum):
@@ -12,17 +17,23 @@ class DeckSort(StrEnum):
     ROI = "roi"
 
 
+class CardSubset(Enum):
+    ALL = auto()
+    VIEWED = auto()
+    UNVIEWED = auto()
+
+
 @dataclass(frozen=True, slots=True)
 class DeckFilters:
-    """The cards around (lat, lng) that user_id has not swiped.
+    """The cards around position that user_id has not swiped.
 
     A radius_miles of None covers the whole UK. A min_profit_gbp of 0 includes losses.
     """
 
     user_id: UUID
-    lat: float
-    lng: float
+    position: Position
     radius_miles: int | None
-    min_profit_gbp: Decimal
+    min_profit_gbp: Decimal = BEST_NEARBY_MIN_PROFIT_GBP
     sort: DeckSort = DeckSort.SCORE
     query: str | None = None
+    subset: CardSubset = CardSubset.ALL
