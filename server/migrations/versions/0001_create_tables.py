@@ -142,8 +142,8 @@ def upgrade() -> None:
         sa.Column("lng", sa.Float(), nullable=False),
         sa.Column("radius_miles", sa.Integer(), nullable=True),
         sa.Column("query", sa.String(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
@@ -187,10 +187,13 @@ def upgrade() -> None:
         "alert",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.String(), nullable=False),
+        sa.Column("repost_key", sa.Uuid(), nullable=False),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["listing_id"], ["listing.id"], ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "listing_id"),
+        sa.UniqueConstraint("user_id", "repost_key"),
     )
     op.create_index(op.f("ix_alert_listing_id"), "alert", ["listing_id"], unique=False)
     op.create_index(
