@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SearchResponse } from '../api';
+
 export type TabParamList = {
   /** Without `searchId` the deck is "Best nearby". */
   Deck: { searchId?: string } | undefined;
@@ -34,14 +36,14 @@ export type FlipReference = { listingId: string } | { savedFlipId: string };
 export type RootStackParamList = {
   Onboarding: undefined;
   SignIn: undefined;
-  VerifyCode: { email: string };
+  VerifyCode: { email: string; resendDelaySeconds: number };
   Location: { reason: LocationReason };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CardDetail: FlipReference;
   CheckResult: { checkId: string };
   MessageSeller: FlipReference;
   ListingBrowser: { url: string };
-  SearchEditor: { searchId?: string } | undefined;
+  SearchEditor: { search: SearchResponse } | undefined;
   Paywall: PaywallParams;
   Settings: undefined;
   Legal: { document: 'terms' | 'privacy' };

@@ -5,7 +5,7 @@ export const lightColors = {
   border: '#E8E8E8',
   borderStrong: '#C9C9C9',
   controlOutline: '#8A8A8A',
-  skeleton: '#EBEBEB',
+  skeleton: '#E4E4E4',
 
   text: '#2A2A2A',
   textSecondary: '#666666',
@@ -49,7 +49,7 @@ export const darkColors: Colors = {
   surface: '#333333',
   border: '#3D3D3D',
   borderStrong: '#585858',
-  skeleton: '#383838',
+  skeleton: '#444444',
 
   text: '#F5F5F5',
   textSecondary: '#B0B0B0',
