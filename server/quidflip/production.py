@@ -1,7 +1,10 @@
-"""The adapters that `quidflip serve` and `quidflip run-worker` use."""
+"""The production entry: what `quidflip serve` and `quidflip run-worker` run with."""
+
+from fastapi import FastAPI
 
 from quidflip.adapters import Adapters
 from quidflip.mail.smtp import SmtpMailer
+from quidflip.main import create_app
 from quidflip.marketplace.feeds.sources import create_feed_sources
 from quidflip.settings import Settings
 
@@ -12,3 +15,8 @@ def create_production_adapters(settings: Settings) -> Adapters:
     return Adapters(
         mailer=SmtpMailer(settings), listing_source=listing_source, sold_source=sold_source
     )
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, create_production_adapters(settings))

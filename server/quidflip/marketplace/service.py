@@ -12,6 +12,7 @@ from quidflip.marketplace.models import Listing, PendingReason, Sale
 from quidflip.marketplace.records import ListingRecord, SaleRecord
 from quidflip.matching.products import build_product_key, build_sold_query
 from quidflip.matching.tokens import tokenize_title
+from quidflip.suggestions.service import record_product_names
 from quidflip.valuation.models import DeckEntry
 
 LISTING_LIFETIME = timedelta(days=30)
@@ -84,10 +85,11 @@ def upsert_sales(
         set_={name: incoming[name] for name in names},
         where=tuple_(*stored[names]).is_distinct_from(tuple_(*incoming[names])),
     )
-    changed_count = session.exec(upsert.execution_options(preserve_rowcount=True)).rowcount
-    if changed_count and sold_query is not None:
+    changed_sales = session.exec(upsert.returning(stored.title, stored.sold_at)).all()
+    record_product_names(session, changed_sales)
+    if changed_sales and sold_query is not None:
         mark_listings_outdated(session, col(Listing.sold_query) == sold_query)
-    return changed_count
+    return len(changed_sales)
 
 
 def mark_listings_outdated(session: Session, *conditions: ColumnElement[bool]) -> None:

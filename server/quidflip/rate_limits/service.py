@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
 
 from quidflip.database import acquire_advisory_lock
+from quidflip.entitlements.service import lock_entitlement
 from quidflip.rate_limits.errors import RateLimitError
 from quidflip.rate_limits.models import RateLimitEvent
 
@@ -21,6 +23,13 @@ class RateLimit:
 def consume_limit(session: Session, limit: RateLimit, subject: str, now: datetime) -> None:
     enforce_limit(session, limit, subject, now)
     record_event(session, limit, subject, now)
+
+
+def consume_user_limit(session: Session, limit: RateLimit, user_id: UUID, now: datetime) -> None:
+    """Count a call to an external system, and commit so that no lock is held during that call."""
+    lock_entitlement(session, user_id)
+    consume_limit(session, limit, str(user_id), now)
+    session.commit()
 
 
 def enforce_limit(session: Session, limit: RateLimit, subject: str, now: datetime) -> None:
