@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
 
@@ -9,6 +9,7 @@ class Alert(SQLModel, table=True):
     """A listing that waits to be emailed to a user or, once sent_at is set, has been."""
 
     __table_args__ = (
+        UniqueConstraint("user_id", "repost_key"),
         Index("ix_alert_user_id_sent_at", "user_id", "sent_at"),
         Index("ix_alert_pending", "user_id", postgresql_where=text("sent_at IS NULL")),
     )
@@ -17,6 +18,8 @@ class Alert(SQLModel, table=True):
     listing_id: str = Field(
         foreign_key="listing.id", ondelete="CASCADE", primary_key=True, index=True
     )
+    repost_key: UUID
+    failed_at: datetime | None = None
     sent_at: datetime | None = None
 
 

@@ -17,26 +17,34 @@ class Queue(StrEnum):
 
     URGENT_REFRESH = "urgent_refresh"
     ROUTINE_REFRESH = "routine_refresh"
-    ALERTS = "alerts"
-    SCHEDULING = "scheduling"
-    MAINTENANCE = "maintenance"
+    VALUATION = "valuation"
+    PERIODIC = "periodic"
 
 
 # This app is never opened: every job is inserted through the caller's connection.
 _producer = App(connector=SyncPsycopgConnector())
 
 
-def defer_refresh(session: Session, scope_id: UUID, queue: Queue, priority: int = 0) -> None:
+def defer_refresh(
+    session: Session, scope_id: UUID, queue: Queue, *, priority: int = 0, is_poll: bool = False
+) -> None:
     lock = f"{REFRESH_SCOPE_TASK}:{scope_id}"
-    _defer_job(session, REFRESH_SCOPE_TASK, queue, lock, priority, scope_id=str(scope_id))
+    _defer_job(
+        session, REFRESH_SCOPE_TASK, queue, lock, priority, scope_id=str(scope_id), is_poll=is_poll
+    )
 
 
 def defer_alerts(session: Session) -> None:
-    _defer_job(session, SEND_ALERTS_TASK, Queue.ALERTS, SEND_ALERTS_TASK)
+    _defer_job(session, SEND_ALERTS_TASK, Queue.PERIODIC, SEND_ALERTS_TASK)
 
 
 def _defer_job(
-    session: Session, task_name: str, queue: Queue, lock: str, priority: int = 0, **arguments: str
+    session: Session,
+    task_name: str,
+    queue: Queue,
+    lock: str,
+    priority: int = 0,
+    **arguments: str | bool,
 ) -> None:
     """Defer a job unless one with the same lock is waiting. Such jobs never run together."""
     with suppress(AlreadyEnqueued), session.begin_nested():
@@ -44,7 +52,6 @@ def _defer_job(
             task_name,
             queue=queue.value,
             lock=lock,
-            lock_mode="mutex",
             queueing_lock=lock,
             priority=priority,
             connection=session.connection().connection.driver_connection,

@@ -17,8 +17,10 @@ class RefreshScope(SQLModel, table=True):
     lng: float
     radius_miles: int | None
     query: str | None
-    created_at: datetime
+    # When a deck request or a saved search last needed the scope.
     requested_at: datetime
+    # When a refresh was last deferred, last ended, and last read a complete result.
+    scheduled_at: datetime
     attempted_at: datetime | None = None
     succeeded_at: datetime | None = None
     failure_count: int = 0

@@ -31,13 +31,13 @@ class SavedSearch(SQLModel, table=True):
 
 
 class SearchSummary(SQLModel, table=True):
-    """A search's best and new cards as of checked_at, for a user at (lat, lng). It is a cache."""
+    """A search's best and new cards as of checked_at. It is a cache."""
 
     __tablename__ = "search_summary"
 
     search_id: UUID = Field(foreign_key="saved_search.id", ondelete="CASCADE", primary_key=True)
-    lat: float
-    lng: float
+    # Covers the search's filters and its user's position. A mismatch invalidates the row.
+    criteria_digest: UUID
     best_listing_id: str | None
     best_profit_gbp: Decimal | None = Field(max_digits=12, decimal_places=2)
     new_listing_ids: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))

@@ -4,12 +4,9 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, WithJsonSchema
 
 from quidflip.deck.filters import DeckSort
-from quidflip.schemas import Money, MoneyInput, Schema, TextInput
+from quidflip.schemas import Money, MoneyInput, RadiusMiles, Schema, TextInput
 
-MAX_RADIUS_MILES = 100
 MAX_MIN_PROFIT_GBP = 1000
-
-RadiusMiles = Annotated[int, Field(ge=1, le=MAX_RADIUS_MILES)]
 
 
 class SearchRequest(Schema):

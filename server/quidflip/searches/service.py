@@ -4,12 +4,12 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, func, select
+from sqlmodel import Session, func, select
 
-from quidflip.accounts.models import User
+from quidflip.entitlements.service import lock_entitlement
 from quidflip.errors import NotFoundError, QuidflipError
 from quidflip.matching.tokens import tokenize_query
-from quidflip.searches.models import SavedSearch, SearchSummary
+from quidflip.searches.models import SavedSearch
 from quidflip.searches.schemas import SearchRequest
 
 MAX_SEARCH_COUNT = 20
@@ -29,7 +29,7 @@ def create_search(
     session: Session, user_id: UUID, request: SearchRequest, now: datetime
 ) -> SavedSearch:
     # The row lock makes simultaneous requests count one after the other.
-    session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    lock_entitlement(session, user_id)
     search_count = session.exec(select(func.count()).where(SavedSearch.user_id == user_id)).one()
     if search_count >= MAX_SEARCH_COUNT:
         raise SearchLimitError(f"a user can have at most {MAX_SEARCH_COUNT} saved searches")
@@ -59,7 +59,6 @@ def update_search(
         search.query_tokens, search.radius_miles, search.min_profit_gbp = criteria
         # Restart the alerts, or wider criteria would email the cards that already exist.
         search.alerts_enabled_at = None
-        session.exec(delete(SearchSummary).where(col(SearchSummary.search_id) == search_id))
     search.alerts_enabled_at = (search.alerts_enabled_at or now) if request.alerts_enabled else None
     search.query = request.query
     search.sort = request.sort
@@ -83,7 +82,7 @@ def _lock_search(session: Session, user_id: UUID, search_id: UUID) -> SavedSearc
     search = session.exec(
         select(SavedSearch)
         .where(SavedSearch.id == search_id, SavedSearch.user_id == user_id)
-        .with_for_update()
+        .with_for_update(key_share=True)
     ).one_or_none()
     if search is None:
         raise NotFoundError(f"saved search {search_id} does not exist")
