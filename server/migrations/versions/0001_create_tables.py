@@ -521,8 +521,7 @@ def upgrade() -> None:
     op.create_table(
         "search_summary",
         sa.Column("search_id", sa.Uuid(), nullable=False),
-        sa.Column("lat", sa.Float(), nullable=False),
-        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("criteria_digest", sa.Uuid(), nullable=False),
         sa.Column("best_listing_id", sa.String(), nullable=True),
         sa.Column("best_profit_gbp", sa.Numeric(precision=12, scale=2), nullable=True),
         sa.Column("new_listing_ids", postgresql.ARRAY(sa.Text()), nullable=False),
