@@ -18,8 +18,8 @@ def upgrade() -> None:
     directory = files("procrastinate.sql.migrations")
     for sql_file in sorted(directory.iterdir(), key=lambda entry: entry.name):
         if sql_file.name.endswith(".sql") and sql_file.name <= LAST_FILE_NAME:
-            op.get_bind().exec_driver_sql(
-                sql_file.read_text("utf-8"), execution_options={"no_parameters": True}
-            )
+            # The tables are empty, and a concurrent index build cannot run in a transaction.
+            script = sql_file.read_text("utf-8").replace("INDEX CONCURRENTLY", "INDEX")
+            op.get_bind().exec_driver_sql(script, execution_options={"no_parameters": True})
             # PostgreSQL cannot use an enum value in the transaction that added it.
             op.execute("COMMIT")
