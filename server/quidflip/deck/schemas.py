@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from quidflip.deck.cursor import DECK_CURSOR_PATTERN
 from quidflip.deck.filters import DeckSort
@@ -18,6 +18,11 @@ class DeckRequest(Schema):
     sort: DeckSort | None = None
     min_profit: MoneyInput | None = None
     cursor: Annotated[str, Field(pattern=DECK_CURSOR_PATTERN)] | None = None
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def ignore_empty_value(cls, value: object) -> object:
+        return None if value == "" else value
 
 
 class ListingResponse(Schema):

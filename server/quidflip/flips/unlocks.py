@@ -22,6 +22,7 @@ from quidflip.flips.schemas import UnlockRequest, UnlockResponse
 from quidflip.flips.valuations import load_current_valuation
 from quidflip.marketplace.models import Listing
 from quidflip.marketplace.sources import ListingSource
+from quidflip.refresh.removals import confirm_listing
 
 
 def unlock_card(
@@ -105,6 +106,7 @@ def _verify_card(
     session: Session, source: ListingSource | None, listing_id: str, now: datetime
 ) -> None:
     """Raise unless the listing is still for sale and still makes a card."""
+    confirm_listing(session, source, listing_id, now)
     listing = session.get_one(Listing, listing_id, populate_existing=True)
     valuation = load_current_valuation(session, listing, now)
     # Commit before raising: a rollback would return the withdrawn card to every deck.
