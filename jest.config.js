@@ -12,7 +12,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@sentry)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@sentry|uuid)/)',
   ],
   fakeTimers: { enableGlobally: true, now: Date.UTC(2027, 0, 9, 12) },
   clearMocks: true,

@@ -1,0 +1,9 @@
+import { useSyncExternalStore } from 'react';
+
+import type { SwipeQueueState } from '../../services/swipe.types';
+import { useUserScope } from './useUserScope';
+
+export const useSwipeQueueState = (): SwipeQueueState => {
+  const { swipeQueue } = useUserScope();
+  return useSyncExternalStore(swipeQueue.subscribe, swipeQueue.getState);
+};

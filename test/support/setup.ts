@@ -1,0 +1,44 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { Dimensions } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { mockApi } from './mock-api';
+
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  // SafeAreaProvider renders nothing until it has metrics.
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+}));
+
+setUpTests();
+
+const START_TIME_MS = Date.now();
+const WINDOW_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+let consoleMessages: string[] = [];
+
+beforeEach(() => {
+  jest.setSystemTime(START_TIME_MS);
+  Dimensions.set({ window: WINDOW_METRICS, screen: WINDOW_METRICS });
+  mockApi.reset();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+
+  consoleMessages = [];
+  for (const method of ['error', 'warn'] as const) {
+    jest.spyOn(console, method).mockImplementation((...parts) => {
+      consoleMessages.push(parts.join(' '));
+    });
+  }
+});
+
+afterEach(() => {
+  if (consoleMessages.length > 0) {
+    throw new Error(
+      `Unexpected console output:\n${consoleMessages.join('\n')}`,
+    );
+  }
+});
