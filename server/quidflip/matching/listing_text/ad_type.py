@@ -1,0 +1,71 @@
+"""Whether an ad offers an item for sale at its stated price."""
+
+import re
+from decimal import Decimal
+
+from quidflip.matching.listing_text.mentions import has_assertion
+from quidflip.matching.listing_text.normalization import NormalizedText, normalize_text
+
+MAX_NOMINAL_PRICE_GBP = 1
+MAX_MEDIAN_FOR_NOMINAL_PRICE_GBP = 50
+MAX_PLAUSIBLE_ASKING_RATIO = 2
+
+# What sellers type when the form demands a price: a run along the keyboard or one repeated digit.
+_DIGIT_RUN_PATTERN = re.compile(r"123(?:4(?:5(?:67?)?)?)?|4321|54321")
+_REPEATED_DIGIT_PATTERN = re.compile(r"([1-9])\1{3,}|111|999")
+_CERTAIN_FILLER_PATTERN = re.compile(r"1234\d*|9999|\d{5,}")
+_STATED_PRICE_PATTERN = re.compile(
+    r"\b(?:want|wanting|asking|looking for|after|price is|price:|selling for|will take) £(\d+)"
+    r"|£(\d+) ?(?:ono|ovno|no offers|firm|cash)\b"
+)
+
+
+def is_not_for_sale(title: str, description: str) -> bool:
+    """Recognise wanted, we-buy, swap-only, hire, service and already-sold ads."""
+    title_text = normalize_text(title)
+    full_text = normalize_text(f"{title}\n{description}")
+    if has_assertion(title_text, "ads", "titles") or has_assertion(full_text, "ads", "mentions"):
+        return True
+    return (
+        has_assertion(title_text, "ads", "weak_titles")
+        or has_assertion(full_text, "ads", "weak_mentions")
+    ) and not has_assertion(full_text, "ads", "sale_offers")
+
+
+def is_placeholder_price(
+    title: str, description: str, asking_gbp: Decimal, sold_median_gbp: Decimal | None
+) -> bool:
+    """Recognise a price that is not the price. sold_median_gbp is None when no sales matched."""
+    raw_text = f"{title}\n{description}"
+    text = normalize_text(raw_text)
+    if has_assertion(text, "prices", "disclaimers"):
+        return True
+    if asking_gbp <= MAX_NOMINAL_PRICE_GBP:
+        return not has_assertion(text, "prices", "giveaways") and (
+            (sold_median_gbp or 0) > MAX_MEDIAN_FOR_NOMINAL_PRICE_GBP
+            or has_assertion(text, "prices", "offer_requests")
+            or has_assertion(text, "prices", "offer_mentions")
+            or _states_higher_price(raw_text, asking_gbp)
+        )
+    return _is_filler_price(text, asking_gbp, sold_median_gbp)
+
+
+def _is_filler_price(
+    text: NormalizedText, asking_gbp: Decimal, sold_median_gbp: Decimal | None
+) -> bool:
+    digits = str(int(asking_gbp))
+    is_digit_run = _DIGIT_RUN_PATTERN.fullmatch(digits) is not None
+    if not is_digit_run and not _REPEATED_DIGIT_PATTERN.fullmatch(digits):
+        return False
+    requests_offers = has_assertion(text, "prices", "offer_requests")
+    if is_digit_run and (requests_offers or has_assertion(text, "prices", "offer_mentions")):
+        return True
+    # £999 is a real price for an item that sells for about that much.
+    if sold_median_gbp is not None and asking_gbp <= sold_median_gbp * MAX_PLAUSIBLE_ASKING_RATIO:
+        return False
+    return requests_offers or _CERTAIN_FILLER_PATTERN.fullmatch(digits) is not None
+
+
+def _states_higher_price(text: str, asking_gbp: Decimal) -> bool:
+    matches = _STATED_PRICE_PATTERN.finditer(text.lower())
+    return any(Decimal(match[1] or match[2]) > asking_gbp for match in matches)
