@@ -44,6 +44,20 @@ export const updateCachedAccount = (
   );
 };
 
+export const setCachedViewCount = (
+  queryClient: QueryClient,
+  dailyFreeViewed: number,
+): void => {
+  queryClient.setQueryData<AccountResponse>(
+    queryKeys.account,
+    account =>
+      account && {
+        ...account,
+        entitlement: { ...account.entitlement, dailyFreeViewed },
+      },
+  );
+};
+
 /** Refetches the queries whose results depend on what changed in the account. */
 export const refreshAccountDependents = (
   queryClient: QueryClient,

@@ -11,6 +11,7 @@ import { type DeckParams, queryKeys } from './query-keys';
 export type DeckData = InfiniteData<DeckResponse>;
 
 const REFRESH_POLL_INTERVAL_MS = 2000;
+const STALE_TIME_MS = 30_000;
 
 export const createDeckQueryOptions = (client: Client, params: DeckParams) =>
   infiniteQueryOptions({
@@ -25,6 +26,10 @@ export const createDeckQueryOptions = (client: Client, params: DeckParams) =>
       ).data,
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
+    staleTime: STALE_TIME_MS,
+    refetchOnMount: 'always',
+    refetchOnReconnect: 'always',
+    refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.isRefreshing ? REFRESH_POLL_INTERVAL_MS : false,
   });
@@ -91,11 +96,12 @@ export const updateDeckCard = (
   if (!cachedCard) {
     return;
   }
+  const isCurrent = detail.available && !detail.isValuationOutdated;
   changeCachedDecks(queryClient, {
     listingId,
     isViewed: viewed,
     replaceCard: card =>
-      detail.available && !detail.isValuationOutdated
+      isCurrent
         ? {
             ...card,
             // A search can prefix the title with its query.
@@ -107,7 +113,7 @@ export const updateDeckCard = (
         : null,
   });
   // New figures can change the card's rank or fail the minimum profit.
-  if (cachedCard.valuation.id !== valuation.id) {
+  if (!isCurrent || cachedCard.valuation.id !== valuation.id) {
     queryClient.invalidateQueries({ queryKey: queryKeys.decks });
   }
 };
@@ -122,6 +128,23 @@ export const removeDeckCard = (
     isViewed: true,
     replaceCard: () => null,
   });
+};
+
+/** Returns an undone card to the deck on screen, which may have been fetched without it. */
+export const restoreDeckCard = (queryClient: QueryClient, card: Card): void => {
+  const filters = { queryKey: queryKeys.decks };
+  const hasCard = (page: DeckResponse) =>
+    page.cards.some(({ listingId }) => listingId === card.listingId);
+
+  queryClient.setQueriesData<DeckData>({ ...filters, type: 'active' }, data => {
+    const [firstPage, ...otherPages] = data?.pages ?? [];
+    if (!data || !firstPage || data.pages.some(hasCard)) {
+      return data;
+    }
+    const cards = [{ ...card, viewed: true }, ...firstPage.cards];
+    return { ...data, pages: [{ ...firstPage, cards }, ...otherPages] };
+  });
+  queryClient.invalidateQueries(filters);
 };
 
 /** Drops leading pages whose cards are all swiped, so that a refetch stays short. */

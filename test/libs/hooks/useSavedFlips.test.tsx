@@ -49,12 +49,10 @@ const pressButton = async (name: string) => {
 };
 
 beforeEach(() => {
-  mockApi
-    .onGet('/saved-flips')
-    .reply(200, {
-      items: [buildSavedFlip({ title: 'Camera' })],
-      nextCursor: null,
-    });
+  mockApi.onGet('/saved-flips').reply(200, {
+    items: [buildSavedFlip({ title: 'Camera' })],
+    nextCursor: null,
+  });
 });
 
 test('lists a queued save first', async () => {
