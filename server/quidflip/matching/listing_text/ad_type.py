@@ -4,16 +4,18 @@ import re
 from decimal import Decimal
 
 from quidflip.matching.listing_text.mentions import has_assertion
-from quidflip.matching.listing_text.normalization import NormalizedText, normalize_text
+from quidflip.matching.listing_text.normalization import normalize_text
 
 MAX_NOMINAL_PRICE_GBP = 1
 MAX_MEDIAN_FOR_NOMINAL_PRICE_GBP = 50
-MAX_PLAUSIBLE_ASKING_RATIO = 2
+MAX_PLAUSIBLE_PRICE_RATIO = 2
+MIN_PRICE_LIST_LENGTH = 2
 
 # What sellers type when the form demands a price: a run along the keyboard or one repeated digit.
 _DIGIT_RUN_PATTERN = re.compile(r"123(?:4(?:5(?:67?)?)?)?|4321|54321")
 _REPEATED_DIGIT_PATTERN = re.compile(r"([1-9])\1{3,}|111|999")
-_CERTAIN_FILLER_PATTERN = re.compile(r"1234\d*|9999|\d{5,}")
+_CERTAIN_FILLER_PATTERN = re.compile(r"123\d*|9999|\d{5,}")
+_AMOUNT_PATTERN = re.compile(r"£(\d+)")
 _STATED_PRICE_PATTERN = re.compile(
     r"\b(?:want|wanting|asking|looking for|after|price is|price:|selling for|will take) £(\d+)"
     r"|£(\d+) ?(?:ono|ovno|no offers|firm|cash)\b"
@@ -29,6 +31,10 @@ def is_not_for_sale(title: str, description: str) -> bool:
     return (
         has_assertion(title_text, "ads", "weak_titles")
         or has_assertion(full_text, "ads", "weak_mentions")
+        or (
+            has_assertion(title_text, "ads", "service_titles")
+            and has_assertion(full_text, "ads", "service_cues")
+        )
     ) and not has_assertion(full_text, "ads", "sale_offers")
 
 
@@ -47,25 +53,34 @@ def is_placeholder_price(
             or has_assertion(text, "prices", "offer_mentions")
             or _states_higher_price(raw_text, asking_gbp)
         )
-    return _is_filler_price(text, asking_gbp, sold_median_gbp)
+    return _is_filler_price(raw_text, asking_gbp, sold_median_gbp)
 
 
-def _is_filler_price(
-    text: NormalizedText, asking_gbp: Decimal, sold_median_gbp: Decimal | None
-) -> bool:
+def _is_filler_price(raw_text: str, asking_gbp: Decimal, sold_median_gbp: Decimal | None) -> bool:
     digits = str(int(asking_gbp))
     is_digit_run = _DIGIT_RUN_PATTERN.fullmatch(digits) is not None
     if not is_digit_run and not _REPEATED_DIGIT_PATTERN.fullmatch(digits):
         return False
+    text = normalize_text(raw_text)
     requests_offers = has_assertion(text, "prices", "offer_requests")
     if is_digit_run and (requests_offers or has_assertion(text, "prices", "offer_mentions")):
         return True
     # £999 is a real price for an item that sells for about that much.
-    if sold_median_gbp is not None and asking_gbp <= sold_median_gbp * MAX_PLAUSIBLE_ASKING_RATIO:
+    if sold_median_gbp is not None and (
+        max(asking_gbp / sold_median_gbp, sold_median_gbp / asking_gbp) <= MAX_PLAUSIBLE_PRICE_RATIO
+    ):
         return False
-    return requests_offers or _CERTAIN_FILLER_PATTERN.fullmatch(digits) is not None
+    is_repeated_in_text = f"£{digits}" in raw_text.replace(",", "")
+    return requests_offers or bool(
+        _CERTAIN_FILLER_PATTERN.fullmatch(digits) and not is_repeated_in_text
+    )
 
 
-def _states_higher_price(text: str, asking_gbp: Decimal) -> bool:
-    matches = _STATED_PRICE_PATTERN.finditer(text.lower())
-    return any(Decimal(match[1] or match[2]) > asking_gbp for match in matches)
+def _states_higher_price(raw_text: str, asking_gbp: Decimal) -> bool:
+    """Recognise a price in the wording, or a price list, that is above asking_gbp."""
+    text = raw_text.lower()
+    stated_prices = [match[1] or match[2] for match in _STATED_PRICE_PATTERN.finditer(text)]
+    amounts = _AMOUNT_PATTERN.findall(text)
+    if len(amounts) >= MIN_PRICE_LIST_LENGTH:
+        stated_prices.append(min(amounts, key=Decimal))
+    return any(Decimal(price) > asking_gbp for price in stated_prices)

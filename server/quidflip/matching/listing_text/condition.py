@@ -53,14 +53,9 @@ def _find_parts(clause: NormalizedText) -> set[str]:
 
 def _is_about_another_item(mention: Mention, title: str) -> bool:
     """Recognise a fault that is the reason for the sale, as in "selling as my console died"."""
-    context = mention.build_context()
-    normalized_title = normalize_text(title)
-    if load_phrase_set("faults", "accessory_titles").has_match(
-        load_phrase_set("faults", "included_accessories").mask_matches(normalized_title)
-    ):
-        return load_phrase_set("faults", "host_device_faults").has_match(context)
-    devices = load_phrase_set("words", "device").find_matches(mention.build_clause())
-    is_titled_device = bool(devices & normalized_title.words)
-    return not is_titled_device and load_phrase_set("faults", "own_device_faults").has_match(
-        context
+    main_item = load_phrase_set("faults", "included_accessories").mask_matches(
+        normalize_text(title)
     )
+    is_accessory = load_phrase_set("words", "accessory").has_match(main_item)
+    host_device_faults = load_phrase_set("faults", "host_device_faults")
+    return is_accessory and host_device_faults.has_match(mention.build_context())

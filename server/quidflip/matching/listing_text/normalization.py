@@ -5,9 +5,9 @@ import unicodedata
 from functools import lru_cache
 
 _APOSTROPHE_PATTERN = re.compile("['`\u00b4\u2018\u2019]")
+_DOES_NOT_PATTERN = re.compile(r"\b(?:(?:does|dose|dos|wo)nt|(?:dose|will) not)\b")
 _NEGATED_VERB_PATTERN = re.compile(
-    r"\b(?:(?:do|does|dose|did|is|are|was|were|has|have|had|would|could|wo|ca|ai)nt|cannot"
-    r"|(?:do|does|did|is|are|was|were|has|have|had|will|would|could|can) not)\b"
+    r"\b(?:(?:do|did|is|are|was|were|has|have|had|would|could)(?:nt| not)|cant|can ?not|aint)\b"
 )
 _TOKEN_PATTERN = re.compile(
     r"\d+(?:[.,]\d+)+|[^\W_]+|[.!?;\n,:()\[\]*|/&+£\u2013\u2014]|(?<!\w)-|-(?!\w)"
@@ -24,10 +24,7 @@ _REPEATED_PUNCTUATION_PATTERN = re.compile(r"(?:[,.] ){2,}")
 
 
 class NormalizedText:
-    """Lower-case tokens, each between two spaces.
-
-    "." ends a sentence and "," a clause, "#" is any number, and "not" is any negated verb.
-    """
+    """Lower-case tokens, each between two spaces, as phrases/words.toml describes them."""
 
     def __init__(self, value: str) -> None:
         self.value = value
@@ -37,9 +34,10 @@ class NormalizedText:
 @lru_cache(maxsize=16)
 def normalize_text(text: str) -> NormalizedText:
     text = unicodedata.normalize("NFKC", _APOSTROPHE_PATTERN.sub("", text)).lower()
+    text = _NEGATED_VERB_PATTERN.sub("not", _DOES_NOT_PATTERN.sub("does not", text))
     tokens = [
         "#" if token[0].isdigit() and token[-1].isdigit() else _REPLACEMENTS.get(token, token)
-        for token in _TOKEN_PATTERN.findall(_NEGATED_VERB_PATTERN.sub("not", text))
+        for token in _TOKEN_PATTERN.findall(text)
     ]
     value = " ".join(["", ".", *tokens, ".", ""])
     return NormalizedText(_REPEATED_PUNCTUATION_PATTERN.sub(_merge_punctuation, value))

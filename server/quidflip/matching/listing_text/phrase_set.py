@@ -89,8 +89,6 @@ def _expand_options(term: str) -> tuple[str, ...]:
 
 
 def _compile_term(term: str) -> str:
-    if term in _ANCHOR_PATTERNS:
-        return _ANCHOR_PATTERNS[term]
     if term.startswith("~~"):
         return rf"(?:[^ .]+ ){{0,{term[2:]}}}?"
     if term.startswith("~"):
@@ -99,4 +97,7 @@ def _compile_term(term: str) -> str:
         return f"(?!{_compile_term(term[1:])})"
     if len(term) > 1 and term[-1] in "?*":
         return f"(?:{_compile_term(term[:-1])}){{0,{1 if term[-1] == '?' else MAX_REPEAT_COUNT}}}"
-    return f"(?:{'|'.join(map(re.escape, dict.fromkeys(_expand_options(term))))}) "
+    patterns = (
+        _ANCHOR_PATTERNS.get(option, re.escape(f"{option} ")) for option in _expand_options(term)
+    )
+    return f"(?:{'|'.join(patterns)})"
