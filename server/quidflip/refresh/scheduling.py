@@ -33,7 +33,7 @@ def schedule_refreshes(session: Session, settings: RefreshSettings, now: datetim
         return
 
     alert_scope_ids = {key.id for key in alert_keys}
-    for scope in scopes:
+    for scope in sorted(scopes, key=lambda scope: scope.id):
         has_alerts = scope.id in alert_scope_ids
         due_at = scope.scheduled_at + _get_interval(scope, has_alerts, settings)
         if now < due_at - SCHEDULING_TOLERANCE:
@@ -80,7 +80,7 @@ def _load_active_areas(session: Session, now: datetime) -> list[RefreshScope]:
     areas = select(RefreshScope).where(
         col(RefreshScope.query).is_(None), RefreshScope.requested_at > now - AREA_ACTIVE_DURATION
     )
-    return list(session.exec(areas.order_by(col(RefreshScope.id))))
+    return list(session.exec(areas))
 
 
 def _delete_unused_scopes(session: Session, search_keys: set[ScopeKey], now: datetime) -> None:

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Executable, Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import Session, col
 
 from quidflip.geography.distance import Position
@@ -42,9 +42,9 @@ def _build_statement(*conditions: ColumnElement[bool]) -> Executable:
     return (
         select(
             col(SavedSearch.id),
-            array_agg(aggregate_order_by(listing_id, profit_gbp.desc()))[1],
+            func.array_agg(aggregate_order_by(listing_id, profit_gbp.desc()))[1],
             func.max(profit_gbp),
-            array_agg(listing_id).filter(is_new)[1:MAX_NEW_FLIP_COUNT],
+            func.array_agg(listing_id).filter(is_new)[1:MAX_NEW_FLIP_COUNT],
         )
         .join(DeckEntry, is_match)
         .where(col(SavedSearch.user_id) == bindparam("user_id"), *conditions)

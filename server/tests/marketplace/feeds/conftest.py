@@ -1,0 +1,3 @@
+from tests.support.feed_fixtures import feed
+
+__all__ = ["feed"]
