@@ -3,17 +3,18 @@ import { getProfitColor } from '../../libs/utils/valuation.utils';
 import { AppText, type AppTextProps } from '../AppText';
 
 interface ProfitTextProps extends Omit<AppTextProps, 'children'> {
-  profitGBP: number;
+  /** Null when a form lacks the amounts to calculate it. */
+  profitGBP: number | null;
 }
 
 /** A signed amount in the profit or loss colour. */
 export const ProfitText = ({ profitGBP, ...textProps }: ProfitTextProps) => (
   <AppText
     variant="subheadStrong"
-    color={getProfitColor(profitGBP)}
+    color={profitGBP === null ? 'textSecondary' : getProfitColor(profitGBP)}
     tabular
     {...textProps}
   >
-    {formatProfit(profitGBP)}
+    {profitGBP === null ? '—' : formatProfit(profitGBP)}
   </AppText>
 );

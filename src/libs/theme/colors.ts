@@ -30,7 +30,10 @@ export const lightColors = {
   onHero: '#FFFFFF',
   onHeroSecondary: '#C9C9C9',
   onHeroProfit: '#4CD07D',
+  onHeroLoss: '#FF8A80',
+  heroTrack: '#585858',
 
+  mapArea: 'rgba(228, 118, 15, 0.2)',
   photoScrim: '#000000',
   onPhoto: '#FFFFFF',
   switchThumb: '#FFFFFF',

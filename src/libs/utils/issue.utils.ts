@@ -56,3 +56,7 @@ export const ISSUE_WORDING: Readonly<Record<Issue, IssueWording>> = {
 /** Whether the profit assumes that a possibly unusable item works. */
 export const isProfitConditional = (issues: readonly Issue[]): boolean =>
   issues.includes('faulty_words') || issues.includes('locked_words');
+
+/** Returns the suffix of a profit's label, which is empty when unconditional. */
+export const formatProfitCondition = (issues: readonly Issue[]): string =>
+  isProfitConditional(issues) ? ' if it works' : '';

@@ -1,4 +1,4 @@
-import { addDays, set } from 'date-fns';
+import { addDays, set, startOfMinute } from 'date-fns';
 
 import { formatCollectionTime } from './date.utils';
 import { convertToPence, formatPrice, sumAmounts } from './money.utils';
@@ -56,7 +56,7 @@ export const getDefaultCollectionTime = (now: Date): Date =>
 export const getCollectionInterval = (
   now: Date,
 ): { start: Date; end: Date } => ({
-  start: now,
+  start: startOfMinute(now),
   end: addDays(now, MAX_COLLECTION_DAYS),
 });
 

@@ -5,7 +5,7 @@ import type {
   ParcelBand,
   ValuationResponse,
 } from '../../api';
-import { isProfitConditional } from './issue.utils';
+import { formatProfitCondition } from './issue.utils';
 import {
   convertToPence,
   formatMoney,
@@ -48,9 +48,9 @@ export const formatProfitCaption = ({
   issues,
 }: ValuationResponse): string => {
   const subject = profitGBP < 0 ? 'Estimated loss' : 'Estimated profit';
-  return isProfitConditional(issues)
-    ? `${subject} if it works`
-    : `${subject} · ${formatLabelledRoi(roiPct)}`;
+  const suffix =
+    formatProfitCondition(issues) || ` · ${formatLabelledRoi(roiPct)}`;
+  return subject + suffix;
 };
 
 /** Falls back to `formatProfitCaption` when there is no range to show. */
@@ -63,8 +63,7 @@ export const formatProfitRangeCaption = (
   }
   const low = formatMoney(profitRange.lowGBP);
   const high = formatMoney(profitRange.highGBP);
-  const condition = isProfitConditional(issues) ? ' if it works' : '';
-  return `Likely between ${low} and ${high}${condition}`;
+  return `Likely between ${low} and ${high}${formatProfitCondition(issues)}`;
 };
 
 /** "55.5% ROI", or "ROI —" when `roiPct` is null. */

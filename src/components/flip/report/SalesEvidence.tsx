@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ValuationResponse } from '../../../api';
@@ -11,18 +10,15 @@ import { AppText } from '../../AppText';
 import { Chip } from '../../Chip';
 import { Section } from '../Section';
 import { ComparableList } from './ComparableList';
+import { SalesFallback } from './SalesFallback';
 import { SalesPlot } from './SalesPlot';
 
 interface SalesEvidenceProps {
   valuation: ValuationResponse;
-  /** Replaces the plot and the list while the valuation has no sales. */
-  salesFallback?: ReactNode;
+  isLoading: boolean;
 }
 
-export const SalesEvidence = ({
-  valuation,
-  salesFallback,
-}: SalesEvidenceProps) => {
+export const SalesEvidence = ({ valuation, isLoading }: SalesEvidenceProps) => {
   const { soldSampleCount, salesPerWeek, priceRange, exclusions } = valuation;
   const { saleHistory, soldComparables } = valuation;
   if (soldSampleCount === null || salesPerWeek === null || !priceRange) {
@@ -47,7 +43,7 @@ export const SalesEvidence = ({
             <ComparableList comparables={soldComparables} />
           </>
         ) : (
-          salesFallback
+          <SalesFallback isLoading={isLoading} />
         )}
       </Section>
       {exclusions && exclusions.length > 0 && (

@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScoreParts } from '../../../api';
-import { radii, spacing, useTheme } from '../../../libs/theme';
+import { spacing } from '../../../libs/theme';
 import { AppText } from '../../AppText';
+import { MeterBar } from '../MeterBar';
 import { Note } from '../Note';
 import { Section } from '../Section';
 
@@ -21,7 +22,6 @@ interface ScoreBreakdownProps {
 }
 
 const ScoreBar = ({ label, points, maxPoints }: ScoreBarProps) => {
-  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   return (
     <View
@@ -32,19 +32,12 @@ const ScoreBar = ({ label, points, maxPoints }: ScoreBarProps) => {
       <AppText variant="subhead" style={styles.column}>
         {label}
       </AppText>
-      <View
-        style={[styles.column, styles.bar, { backgroundColor: colors.border }]}
-      >
-        <View
-          style={[
-            styles.bar,
-            {
-              width: `${(100 * points) / maxPoints}%`,
-              backgroundColor: colors.accent,
-            },
-          ]}
-        />
-      </View>
+      <MeterBar
+        value={points}
+        maxValue={maxPoints}
+        color="accent"
+        style={styles.column}
+      />
       <AppText
         variant="footnote"
         color="textSecondary"
@@ -103,5 +96,4 @@ export const ScoreBreakdown = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   column: { flex: 1 },
-  bar: { height: 8, borderRadius: radii.pill },
 });

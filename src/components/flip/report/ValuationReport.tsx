@@ -17,7 +17,7 @@ interface ValuationReportProps {
   valuation: ValuationResponse;
   /** Shown directly under the breakdown. */
   unlockPrompt?: ReactNode;
-  salesFallback?: ReactNode;
+  isLoadingSales: boolean;
   /** Further sections, above the estimate notice. */
   children?: ReactNode;
 }
@@ -31,7 +31,7 @@ const formatBreakEven = (breakEvenGBP: number): string =>
 export const ValuationReport = ({
   valuation,
   unlockPrompt,
-  salesFallback,
+  isLoadingSales,
   children,
 }: ValuationReportProps) => {
   const { breakEvenGBP, issues, scoreParts } = valuation;
@@ -49,7 +49,7 @@ export const ValuationReport = ({
         {unlockPrompt}
       </View>
       {issues.length > 0 && <IssueExplanations issues={issues} />}
-      <SalesEvidence valuation={valuation} salesFallback={salesFallback} />
+      <SalesEvidence valuation={valuation} isLoading={isLoadingSales} />
       {scoreParts && (
         <ScoreBreakdown
           score={valuation.flipScore}

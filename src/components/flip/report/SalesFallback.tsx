@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { radii } from '../../../libs/theme';
+import { Panel } from '../../Panel';
+import { Skeleton } from '../../Skeleton';
+import { Note } from '../Note';
+import { PLOT_HEIGHT } from './sales-plot.utils';
+
+interface SalesFallbackProps {
+  isLoading: boolean;
+}
+
+/** Replaces the plot and the list, which a cached page's valuation omits. */
+export const SalesFallback = ({ isLoading }: SalesFallbackProps) =>
+  isLoading ? (
+    <View accessible role="progressbar" aria-label="Loading sales">
+      <Skeleton height={PLOT_HEIGHT} radius={radii.panel} />
+    </View>
+  ) : (
+    <Panel>
+      <Note icon="cloud-offline-outline">
+        The sales will show here once we can reach Quidflip.
+      </Note>
+    </Panel>
+  );

@@ -1,0 +1,34 @@
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getSavedFlip, type SavedFlipResponse } from '../../api';
+import { queryKeys } from '../../services/query-keys';
+import { useCachedSavedFlip } from './useCachedSavedFlip';
+import { useUserScope } from './useUserScope';
+
+interface SavedFlipState {
+  /** The list's cached flip, without its sales, until the response arrives. */
+  savedFlip: SavedFlipResponse | undefined;
+  query: UseQueryResult<SavedFlipResponse>;
+}
+
+/** A null `savedFlipId` disables the query. */
+export const useSavedFlip = (savedFlipId: string | null): SavedFlipState => {
+  const { apiClient: client, swipeQueue } = useUserScope();
+  const cachedFlip = useCachedSavedFlip(savedFlipId);
+  const query = useQuery({
+    queryKey: queryKeys.savedFlip(savedFlipId ?? ''),
+    queryFn: savedFlipId
+      ? async ({ signal }) => {
+          // The swipe that creates the flip may still be queued.
+          await swipeQueue.flush();
+          const path = { id: savedFlipId };
+          return (await getSavedFlip({ client, path, signal })).data;
+        }
+      : skipToken,
+  });
+  return { savedFlip: query.data ?? cachedFlip, query };
+};
