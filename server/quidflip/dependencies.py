@@ -11,6 +11,8 @@ from quidflip.adapters import Adapters
 from quidflip.database import POOL_SIZE
 from quidflip.settings import Settings
 
+MAX_CONCURRENT_EXTERNAL_CALLS = POOL_SIZE // 3
+
 
 async def get_settings(request: Request) -> Settings:
     settings: Settings = request.app.state.settings
@@ -45,7 +47,9 @@ async def hold_concurrency_slot() -> AsyncIterator[None]:
 
 def create_concurrency_limit() -> params.Depends:
     """Return a route dependency that stops a slow external system from taking every session."""
-    return params.Depends(hold_concurrency_slot, scope="function", max_concurrency=POOL_SIZE // 3)
+    return params.Depends(
+        hold_concurrency_slot, scope="function", max_concurrency=MAX_CONCURRENT_EXTERNAL_CALLS
+    )
 
 
 MAIL_CONCURRENCY_LIMIT = create_concurrency_limit()

@@ -11,27 +11,34 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 access_logger = logging.getLogger("quidflip.access")
 
 
-def format_traceback(error: BaseException | None) -> str:
-    """Format error and its causes without their messages, which can quote a user's data."""
-    if error is None:
-        return ""
-    causes = [error.__cause__ or error.__context__]
-    if isinstance(error, BaseExceptionGroup):
-        causes += error.exceptions
-    return "".join(
-        [
-            *map(format_traceback, causes),
-            "Traceback (most recent call last):\n",
-            *traceback.format_tb(error.__traceback__),
-            f"{type(error).__module__}.{type(error).__qualname__}\n",
-        ]
-    )
+def list_causes(error: BaseException) -> list[BaseException]:
+    """Return error and each exception that it wraps, once, innermost first."""
+    errors: list[BaseException] = []
+    pending_errors = [error]
+    while pending_errors:
+        current_error = pending_errors.pop()
+        if current_error in errors:
+            continue
+        errors.insert(0, current_error)
+        if cause := current_error.__cause__ or current_error.__context__:
+            pending_errors.append(cause)
+        if isinstance(current_error, BaseExceptionGroup):
+            pending_errors += current_error.exceptions
+    return errors
+
+
+def format_traceback(error: BaseException) -> str:
+    frames = "".join(traceback.format_tb(error.__traceback__))
+    error_type = f"{type(error).__module__}.{type(error).__qualname__}"
+    return f"Traceback (most recent call last):\n{frames}{error_type}"
 
 
 class RedactingFormatter(logging.Formatter):
+    """Leaves out exception messages, which can quote a user's data."""
+
     def format(self, record: logging.LogRecord) -> str:
-        if record.exc_info:
-            record.exc_text = format_traceback(record.exc_info[1]).rstrip()
+        if record.exc_info and (error := record.exc_info[1]):
+            record.exc_text = "\n".join(map(format_traceback, list_causes(error)))
         return super().format(record)
 
 

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from quidflip.accounts.router import router as accounts_router
 from quidflip.adapters import Adapters
@@ -56,7 +57,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         docs_url=None,
         redoc_url=None,
         redirect_slashes=False,
-        max_body_size=settings.max_body_bytes,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
     )
@@ -65,6 +65,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.engine = engine
 
     add_error_handlers(app)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_body_bytes)
     app.add_middleware(RequestLimitMiddleware, settings=settings)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:

@@ -42,7 +42,7 @@ class RequestLimitMiddleware:
             raise RateLimitError("requests_per_address", retry_after)
 
     def _enforce_content_length(self, request: Request) -> None:
-        # FastAPI's max_body_size counts chunked bodies, but refuses this case in plain text.
+        # RequestBodyLimitMiddleware counts chunked bodies, but refuses this case in plain text.
         content_length = int(request.headers.get("Content-Length", 0))
         if content_length > self._max_body_bytes:
             raise BodyTooLargeError(
