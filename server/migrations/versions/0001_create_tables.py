@@ -205,6 +205,13 @@ def upgrade() -> None:
     )
     op.create_index("ix_alert_user_id_sent_at", "alert", ["user_id", "sent_at"], unique=False)
     op.create_table(
+        "alert_base_url",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
         "auth_session",
         sa.Column("token_hash", sa.String(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
