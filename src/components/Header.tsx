@@ -13,6 +13,7 @@ interface HeaderProps {
   /** The logo is shown when neither `onBack` nor `onClose` is given. */
   onBack?: () => void;
   onClose?: () => void;
+  closeLabel?: string;
   onSettings?: () => void;
   trailing?: ReactNode;
 }
@@ -21,6 +22,7 @@ export const Header = ({
   title,
   onBack,
   onClose,
+  closeLabel = 'Close',
   onSettings,
   trailing,
 }: HeaderProps) => (
@@ -38,7 +40,7 @@ export const Header = ({
         <IconButton
           icon="close"
           iconSize={26}
-          label="Close"
+          label={closeLabel}
           onPress={() => onClose()}
         />
       )}

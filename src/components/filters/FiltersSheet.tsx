@@ -13,6 +13,7 @@ import { FilterFields } from './FilterFields';
 interface FiltersSheetProps {
   visible: boolean;
   filters: Filters;
+  minProfitHint?: string;
   /** Receives valid filters, before `onClose` is called. */
   onApply: (filters: Filters) => void;
   onClose: () => void;
@@ -21,6 +22,7 @@ interface FiltersSheetProps {
 export const FiltersSheet = ({
   visible,
   filters,
+  minProfitHint,
   onApply,
   onClose,
 }: FiltersSheetProps) => {
@@ -47,7 +49,7 @@ export const FiltersSheet = ({
       footer={<Button label="Show flips" onPress={() => handleApply()} />}
     >
       <FormProvider {...form}>
-        <FilterFields />
+        <FilterFields minProfitHint={minProfitHint} />
       </FormProvider>
     </BottomSheet>
   );

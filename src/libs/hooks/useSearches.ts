@@ -42,7 +42,6 @@ const useUpdateCachedSearches = (): ((updater: SearchesUpdater) => void) => {
       searches => searches && updater(searches),
     );
     queryClient.invalidateQueries({ queryKey: queryKeys.searches });
-    queryClient.invalidateQueries({ queryKey: queryKeys.decks });
   };
 };
 
@@ -52,6 +51,7 @@ export const useSaveSearch = (): UseMutationResult<
   SaveSearchVariables
 > => {
   const client = useApiClient();
+  const queryClient = useQueryClient();
   const updateCachedSearches = useUpdateCachedSearches();
   return useMutation({
     mutationFn: async ({ searchId, body }) => {
@@ -60,14 +60,18 @@ export const useSaveSearch = (): UseMutationResult<
         : await createSearch({ client, body });
       return response.data;
     },
-    onSuccess: (savedSearch, { searchId }) =>
+    onSuccess: (savedSearch, { searchId }) => {
+      queryClient.resetQueries({
+        queryKey: queryKeys.deck({ search: savedSearch.id }),
+      });
       updateCachedSearches(searches =>
         searchId
           ? searches.map(search =>
               search.id === searchId ? savedSearch : search,
             )
           : [...searches, savedSearch],
-      ),
+      );
+    },
   });
 };
 
