@@ -71,6 +71,7 @@ HttpAddress = Annotated[str, Field(max_length=MAX_URL_LENGTH), _TEXT, AfterValid
 Amount = Annotated[Decimal, BeforeValidator(lambda value: parse_amount(str(value)))]
 Timestamp = Annotated[datetime, BeforeValidator(lambda value: parse_timestamp(str(value).strip()))]
 CalendarDate = Annotated[date, BeforeValidator(lambda value: parse_date(str(value).strip()))]
+Boolean = Annotated[bool, BeforeValidator(lambda value: str(value).strip())]
 Degrees = Annotated[
     float,
     BeforeValidator(lambda value: str(value).replace(",", ".").replace("\N{MINUS SIGN}", "-")),
@@ -107,7 +108,7 @@ class ListingRecord(Record):
     posted_at: Timestamp
     description: Description = ""
     seller_display: Line = ""
-    removed: bool = False
+    removed: Boolean = False
 
 
 class SaleRecord(Record):

@@ -2,7 +2,8 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import exists
+from sqlalchemy import ColumnElement, exists, or_
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, delete, select
 
 from quidflip.clock import get_london_date
@@ -35,13 +36,11 @@ def _prune_deck_entries(session: Session, now: datetime) -> None:
 
 
 def _prune_listings(session: Session, now: datetime) -> None:
-    """Keep saved and unlocked listings, which their users can always open."""
     unused_ids = (
         select(Listing.id)
         .where(
             Listing.expires_at <= now - EXPIRED_LISTING_RETENTION,
-            ~exists().where(col(SavedFlip.listing_id) == Listing.id),
-            ~exists().where(col(Unlock.listing_id) == Listing.id),
+            ~_is_kept_by_user(Listing.id),
         )
         .with_for_update(skip_locked=True)
     )
@@ -50,10 +49,27 @@ def _prune_listings(session: Session, now: datetime) -> None:
 
 def _prune_valuations(session: Session, now: datetime) -> None:
     cutoff = now - VALUATION_RETENTION
-    session.exec(delete(Valuation).where(col(Valuation.superseded_at) <= cutoff))
+    current = aliased(Valuation)
+    has_current_valuation = exists().where(
+        col(current.listing_id) == Valuation.listing_id, col(current.superseded_at).is_(None)
+    )
+    session.exec(
+        delete(Valuation).where(
+            col(Valuation.superseded_at) <= cutoff,
+            has_current_valuation | ~_is_kept_by_user(Valuation.listing_id),
+        )
+    )
     session.exec(
         delete(ComparableSet).where(
             col(ComparableSet.used_at) <= cutoff,
             ~exists().where(col(Valuation.comparable_set_id) == ComparableSet.id),
         )
+    )
+
+
+def _is_kept_by_user(listing_id_field: str) -> ColumnElement[bool]:
+    """A saved or unlocked flip always opens, so it keeps its listing and a valuation."""
+    return or_(
+        exists().where(col(SavedFlip.listing_id) == listing_id_field),
+        exists().where(col(Unlock.listing_id) == listing_id_field),
     )

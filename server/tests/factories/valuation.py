@@ -1,7 +1,9 @@
 from typing import NamedTuple
 
+from sqlmodel import select
+
 from quidflip.marketplace.models import Listing
-from quidflip.valuation.models import Valuation
+from quidflip.valuation.models import DeckEntry, Valuation
 from quidflip.valuation.service import get_current_valuation, value_pending_listings
 from tests.factories.marketplace import REFERENCE_TITLE, create_listing, create_sales
 from tests.fakes.clock import START_TIME
@@ -10,6 +12,10 @@ from tests.fakes.clock import START_TIME
 class StoredCard(NamedTuple):
     listing: Listing
     valuation: Valuation
+
+
+def list_deck_listing_ids(session):
+    return list(session.exec(select(DeckEntry.listing_id)))
 
 
 def value_all_listings(session, now=START_TIME):

@@ -58,16 +58,18 @@ def import_listing_file(
 def import_sale_file(
     session: Session, path: Path, now: datetime, reporter: ImportReporter
 ) -> ImportSummary:
-    """Commit once, so that no card is valued from part of the file."""
+    """Commit each batch, then make the listings pending."""
     row_count = _validate_file(path, SALE_COLUMNS, "soldAt")
     rows = read_csv_rows(path, SALE_COLUMNS)
     parse_row = partial(parse_sale_row, today=get_london_date(now))
     summary = ImportSummary()
-    batches = _parse_batches(rows, row_count, parse_row, summary, reporter)
-    changed_count = sum(upsert_sales(session, records) for records in batches)
-    if changed_count:
+    for records in _parse_batches(rows, row_count, parse_row, summary, reporter):
+        upsert_sales(session, records)
+        session.commit()
+    # Also when no sale changed: an interrupted run may have stored the changes already.
+    if summary.imported_count:
         mark_listings_outdated(session)
-    session.commit()
+        session.commit()
     return summary
 
 
