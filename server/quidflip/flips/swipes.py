@@ -19,7 +19,6 @@ from quidflip.flips.schemas import SwipeRequest, SwipeResponse
 from quidflip.flips.snapshots import build_saved_flip
 from quidflip.flips.valuations import load_stored_valuation
 from quidflip.marketplace.models import Listing
-from quidflip.searches.summaries import discard_summaries
 from quidflip.valuation.evidence import load_evidence
 
 _IS_REPEAT_QUERY = select(
@@ -77,7 +76,6 @@ def reverse_swipe(session: Session, user_id: UUID, swipe_id: UUID) -> None:
         )
     )
     session.delete(swipe)
-    discard_summaries(session, user_id)
 
 
 def _save_flip(
