@@ -59,6 +59,8 @@ export const createTestServer = (request: APIRequestContext) => {
     /** Stores and values the listings, and returns their IDs. */
     createCards: (...cards: CardOptions[]): Promise<string[]> =>
       callRoute('POST', 'cards', cards),
+    createSales: (title: string, pricesGBP: number[]): Promise<void> =>
+      callRoute('POST', 'sales', { title, pricesGBP }),
     updateListing: (
       listingId: string,
       changes: { askingGBP?: number; removed?: boolean },
