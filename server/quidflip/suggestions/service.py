@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import Session, col, func, select
 
 from quidflip.bulk import build_bulk_insert
-from quidflip.matching.products import build_sold_query
+from quidflip.matching.products import build_product_name
 from quidflip.matching.tokens import tokenize_query, tokenize_title
 from quidflip.suggestions.models import HAS_ENOUGH_SALES, ProductName
 
@@ -26,7 +26,7 @@ def record_product_names(session: Session, sales: Iterable[tuple[str, date]]) ->
     names_by_key: dict[str, str] = {}
     sale_dates_by_key = defaultdict(list)
     for title, sold_at in sales:
-        name = build_sold_query(title)
+        name = build_product_name(title)
         if name is not None and len(name) <= MAX_NAME_LENGTH:
             key = " ".join(sorted(_split_words([name])))
             names_by_key.setdefault(key, name)

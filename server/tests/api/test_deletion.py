@@ -1,13 +1,22 @@
 from uuid import UUID
 
+import pytest
 from sqlalchemy import inspect
 
+from quidflip.accounts.deletion import delete_user
+from quidflip.auth.dependencies import SessionToken, get_current_user
 from quidflip.auth.hashing import calculate_hmac
+from quidflip.dependencies import DatabaseSession, RequestTime
 from quidflip.refresh.scheduling import schedule_refreshes
 from quidflip.refresh.settings import RefreshSettings
 from tests.api.activity import POSTCODE, PRIVATE_VALUES
 from tests.api.inspection import dump_rows, find_rows
-from tests.api.operations import OPERATION_IDS, build_example_request, send_request
+from tests.api.operations import (
+    OPERATION_IDS,
+    PRIVATE_OPERATION_IDS,
+    build_example_request,
+    send_request,
+)
 from tests.factories.accounts import create_auth_headers, create_subscriber
 from tests.support.concurrency import run_concurrently
 from tests.support.sign_in import sign_in
@@ -90,4 +99,23 @@ def test_requests_during_deletion_leave_no_row(client, engine, activity):
     statuses = run_concurrently(get_status, sorted(set(OPERATION_IDS) - {"sign_out"}))
 
     assert max(statuses) < 500
+    assert find_rows(engine, activity.user_id) == set()
+
+
+@pytest.mark.parametrize("operation_id", PRIVATE_OPERATION_IDS)
+def test_deletion_just_after_authentication_causes_no_server_error(
+    app, client, engine, session, settings, activity, operation_id
+):
+    def authenticate_then_delete(token: SessionToken, database: DatabaseSession, now: RequestTime):
+        user = get_current_user(token, database, now)
+        delete_user(session, user, settings.secret_key)
+        session.commit()
+        return user
+
+    app.dependency_overrides[get_current_user] = authenticate_then_delete
+    request = build_example_request(operation_id, activity)
+
+    response = send_request(client, operation_id, request, activity.headers)
+
+    assert not response.is_server_error
     assert find_rows(engine, activity.user_id) == set()

@@ -1,12 +1,18 @@
+from itertools import chain
+from pathlib import Path
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from quidflip.database import create_database_engine, set_statement_timeout
+from quidflip.errors import QuidflipError
 from quidflip.main import create_app
 from tests.support.responses import get_error
 from tests.support.sign_in import request_code
+
+API_DOCUMENTATION_PATH = Path(__file__).parents[3] / "docs" / "api.md"
 
 
 def test_unknown_path_is_not_found(client):
@@ -76,3 +82,14 @@ def test_statement_timeout_survives_a_rollback(database_url):
         connection.rollback()
         connection.execute(text("SELECT pg_sleep(60)"))
     engine.dispose()
+
+
+def list_error_types(base_type):
+    return [base_type, *chain.from_iterable(map(list_error_types, base_type.__subclasses__()))]
+
+
+def test_every_error_code_is_documented():
+    codes = {vars(error_type).get("code") for error_type in list_error_types(QuidflipError)}
+    documentation = API_DOCUMENTATION_PATH.read_text()
+
+    assert {code for code in codes if code and f"`{code}`" not in documentation} == set()

@@ -1,9 +1,10 @@
 """Generated requests, valid and invalid, must give no 5xx and match the OpenAPI file."""
 
-import pytest
+import hypothesis
 import schemathesis
+from hypothesis import HealthCheck
 
-from tests.api.operations import build_example_request
+from tests.api.operations import OPENAPI_DOCUMENT, build_example_request
 
 CHECK_NAMES = (
     "not_a_server_error",
@@ -13,27 +14,29 @@ CHECK_NAMES = (
 )
 CONFIG = {
     "seed": 1,
-    "suppress-health-check": ["too_slow", "filter_too_much"],
     "generation": {"mode": "all", "max-examples": 20, "database": "none"},
     "checks": {"enabled": False} | {name: {"enabled": True} for name in CHECK_NAMES},
 }
 
-
-@pytest.fixture
-def api_schema(app):
-    config = schemathesis.Config.from_dict(CONFIG)
-    return schemathesis.openapi.from_asgi("/openapi.json", app, config=config)
+schema = schemathesis.openapi.from_dict(
+    OPENAPI_DOCUMENT, config=schemathesis.Config.from_dict(CONFIG)
+)
 
 
-schema = schemathesis.pytest.from_fixture("api_schema")
-
-
+# These two operations take no input and end the session that the next request needs.
 @schema.exclude(operation_id=["sign_out", "delete_account"]).parametrize()
-def test_operation_conforms_to_its_schema(case, activity):
-    case.call_and_validate(headers=activity.headers)
+@hypothesis.settings(
+    suppress_health_check=[
+        HealthCheck.function_scoped_fixture,
+        HealthCheck.too_slow,
+        HealthCheck.filter_too_much,
+    ]
+)
+def test_operation_conforms_to_its_schema(case, app, activity):
+    case.call_and_validate(app=app, headers=activity.headers)
 
     # A generated ID names no row, so the same request is repeated on rows that exist.
     if case.path_parameters:
         operation_id = case.operation.definition.raw["operationId"]
         case.path_parameters = build_example_request(operation_id, activity).path
-        case.call_and_validate(headers=activity.headers)
+        case.call_and_validate(app=app, headers=activity.headers)
