@@ -86,7 +86,7 @@ def _send_user_alerts(
     is_pending = (col(Alert.user_id) == user_id) & col(Alert.sent_at).is_(None)
     is_matched = is_any_of(Alert.listing_id, [match.listing.id for match in matches])
     if matches:
-        unsubscribe_url = build_unsubscribe_url(settings, user_id)
+        unsubscribe_url = build_unsubscribe_url(session, settings, user_id)
         message = build_alert_email(
             user.email, user.position, matches, unsubscribe_url, get_london_date(now)
         )

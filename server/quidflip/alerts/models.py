@@ -23,6 +23,15 @@ class Alert(SQLModel, table=True):
     sent_at: datetime | None = None
 
 
+class AlertBaseUrl(SQLModel, table=True):
+    """The address at which a user's app reached the API, for links when PUBLIC_URL is not set."""
+
+    __tablename__ = "alert_base_url"
+
+    user_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", primary_key=True)
+    url: str
+
+
 class AlertCheckpoint(SQLModel, table=True):
     """A single row: deck changes up to checked_at have been matched against the searches."""
 

@@ -1,9 +1,11 @@
 """The Procrastinate app: every task's queue, schedule and retry policy."""
 
-from collections.abc import Callable
+import asyncio
+from collections.abc import Awaitable, Callable
 from typing import NamedTuple
 
 from procrastinate import App, JobContext, PsycopgConnector, RetryStrategy
+from procrastinate.worker import Worker
 
 from quidflip.clock import LONDON
 from quidflip.database import CONNECTION_PARAMETERS
@@ -69,6 +71,7 @@ def create_job_app(runtime: WorkerRuntime) -> App:
             "install_signal_handlers": False,
             "shutdown_graceful_timeout": SHUTDOWN_TIMEOUT_SECONDS,
             "stalled_worker_timeout": tasks.STALLED_WORKER_TIMEOUT_SECONDS,
+            "worker_middleware": [_stop_worker_on_lost_status],
         },
     )
     app.task(name=REFRESH_SCOPE_TASK, pass_context=True, retry=RETRY_STRATEGY)(tasks.refresh_scope)
@@ -83,3 +86,21 @@ def create_job_app(runtime: WorkerRuntime) -> App:
         )(periodic_task.function)
         app.periodic(cron=periodic_task.cron, tzinfo=LONDON)(task)
     return app
+
+
+async def _stop_worker_on_lost_status(
+    call_next: Callable[[], Awaitable[object]], _context: JobContext, worker: Worker
+) -> object:
+    """Stop worker when it fails to store a job's outcome, which makes that job a stalled one.
+
+    Otherwise the job would stay running, and hold its lock, for as long as the worker lives.
+    """
+    stop_worker: Callable[[], None] = worker.stop
+
+    def handle_job_end(job_task: asyncio.Task[object]) -> None:
+        if not job_task.cancelled() and job_task.exception():
+            stop_worker()
+
+    if current_task := asyncio.current_task():
+        current_task.add_done_callback(handle_job_end)
+    return await call_next()

@@ -36,7 +36,7 @@ class SearchSummary(SQLModel, table=True):
     __tablename__ = "search_summary"
 
     search_id: UUID = Field(foreign_key="saved_search.id", ondelete="CASCADE", primary_key=True)
-    # Covers the search's filters and its user's position. A mismatch invalidates the row.
+    # Covers the filters and the user's position and undos. A mismatch invalidates the row.
     criteria_digest: UUID
     best_listing_id: str | None
     best_profit_gbp: Decimal | None = Field(max_digits=12, decimal_places=2)

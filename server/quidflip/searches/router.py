@@ -2,8 +2,9 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Request
 
+from quidflip.alerts.unsubscribe import store_base_url
 from quidflip.auth.dependencies import CurrentUser
 from quidflip.dependencies import DatabaseSession, RequestTime
 from quidflip.entitlements.dependencies import CurrentSubscriber
@@ -25,9 +26,14 @@ def list_searches(
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_search(
-    request: SearchRequest, user: CurrentSubscriber, session: DatabaseSession, now: RequestTime
+    request: SearchRequest,
+    http_request: Request,
+    user: CurrentSubscriber,
+    session: DatabaseSession,
+    now: RequestTime,
 ) -> SearchResponse:
     search = service.create_search(session, user.id, request, now)
+    store_base_url(session, user.id, str(http_request.base_url))
     return summaries.describe_search(session, user, search.id, now)
 
 
@@ -35,11 +41,13 @@ def create_search(
 def update_search(
     search_id: SearchId,
     request: SearchRequest,
+    http_request: Request,
     user: CurrentSubscriber,
     session: DatabaseSession,
     now: RequestTime,
 ) -> SearchResponse:
     service.update_search(session, user.id, search_id, request, now)
+    store_base_url(session, user.id, str(http_request.base_url))
     return summaries.describe_search(session, user, search_id, now)
 
 

@@ -4,12 +4,12 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlmodel import Session, func, select
+from sqlmodel import Session, delete, func, select
 
 from quidflip.entitlements.service import lock_entitlement
 from quidflip.errors import NotFoundError, QuidflipError
 from quidflip.matching.tokens import tokenize_query
-from quidflip.searches.models import SavedSearch
+from quidflip.searches.models import SavedSearch, SearchSummary
 from quidflip.searches.schemas import SearchRequest
 
 MAX_SEARCH_COUNT = 20
@@ -53,6 +53,7 @@ def create_search(
 def update_search(
     session: Session, user_id: UUID, search_id: UUID, request: SearchRequest, now: datetime
 ) -> SavedSearch:
+    lock_entitlement(session, user_id)
     search = _lock_search(session, user_id, search_id)
     criteria = (_parse_query(request.query), request.radius_miles, request.min_profit_gbp)
     if criteria != (search.query_tokens, search.radius_miles, search.min_profit_gbp):
@@ -76,6 +77,13 @@ def run_search(session: Session, user_id: UUID, search_id: UUID, now: datetime) 
     search = _lock_search(session, user_id, search_id)
     search.last_run_at = now
     return search
+
+
+def rebuild_query_tokens(session: Session) -> None:
+    """Tokenise every query again and discard the summaries, after a vocabulary change."""
+    for search in session.exec(select(SavedSearch).with_for_update(key_share=True)):
+        search.query_tokens = tokenize_query(search.query) or search.query_tokens
+    session.exec(delete(SearchSummary))
 
 
 def _lock_search(session: Session, user_id: UUID, search_id: UUID) -> SavedSearch:

@@ -9,13 +9,14 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists
-from sqlmodel import Session, col, delete, select
+from sqlalchemy import bindparam, exists
+from sqlmodel import Session, col, func, select
 
 from quidflip.accounts.models import User
 from quidflip.bulk import RowValues, build_bulk_insert, calculate_digest
 from quidflip.entitlements.models import Entitlement
 from quidflip.entitlements.service import build_subscriber_condition, is_subscriber
+from quidflip.flips.models import UndoneSwipe
 from quidflip.searches.conditions import MAX_COMMIT_DELAY
 from quidflip.searches.models import SavedSearch, SearchSummary
 from quidflip.searches.schemas import SearchResponse
@@ -34,17 +35,22 @@ MAX_CHANGE_COUNT = 2_000
 
 SearchRow = tuple[SavedSearch, SearchSummary | None]
 
+_SEARCHES_STATEMENT = (
+    select(SavedSearch, SearchSummary)
+    .outerjoin(SearchSummary)
+    .where(col(SavedSearch.user_id) == bindparam("user_id"))
+    .order_by(col(SavedSearch.created_at), SavedSearch.query, col(SavedSearch.id))
+)
+_UNDO_COUNT_STATEMENT = select(func.count()).where(col(UndoneSwipe.user_id) == bindparam("user_id"))
+
 
 def list_searches(session: Session, user: User, now: datetime) -> list[SearchResponse]:
-    rows = session.exec(
-        select(SavedSearch, SearchSummary)
-        .outerjoin(SearchSummary)
-        .where(SavedSearch.user_id == user.id)
-        .order_by(col(SavedSearch.created_at), SavedSearch.query, col(SavedSearch.id))
-    ).all()
+    rows = session.exec(_SEARCHES_STATEMENT, params={"user_id": user.id}).all()
     figures_by_search_id = {}
-    if user.position and is_subscriber(user.entitlement, now):
-        figures_by_search_id = _update_summaries(session, Viewer(user.id, user.position, now), rows)
+    if rows and user.position and is_subscriber(user.entitlement, now):
+        undo_count = session.exec(_UNDO_COUNT_STATEMENT, params={"user_id": user.id}).one()
+        viewer = Viewer(user.id, user.position, undo_count, now)
+        figures_by_search_id = _update_summaries(session, viewer, rows)
     return [
         _build_response(search, figures_by_search_id.get(search.id, NO_FIGURES))
         for search, _ in rows
@@ -60,12 +66,6 @@ def list_searching_subscriber_ids(session: Session, now: datetime) -> Sequence[U
     return session.exec(
         select(Entitlement.user_id).where(build_subscriber_condition(now), has_search)
     ).all()
-
-
-def discard_summaries(session: Session, user_id: UUID) -> None:
-    """Force a scan, for when a card returns to user_id's deck without changing, as on an undo."""
-    search_ids = select(SavedSearch.id).where(SavedSearch.user_id == user_id)
-    session.exec(delete(SearchSummary).where(col(SearchSummary.search_id).in_(search_ids)))
 
 
 def _update_summaries(
@@ -130,9 +130,9 @@ def _is_conclusive(summary: SearchSummary, figures: SearchFigures) -> bool:
 
 
 def _calculate_criteria_digest(viewer: Viewer, search: SavedSearch) -> UUID:
-    return calculate_digest(
-        viewer.position, search.query_tokens, search.radius_miles, float(search.min_profit_gbp)
-    )
+    filters = (search.query_tokens, search.radius_miles, float(search.min_profit_gbp))
+    # An undo returns a card to the viewer's deck without changing the card.
+    return calculate_digest(filters, viewer.position, viewer.undo_count)
 
 
 def _store_summaries(session: Session, user_id: UUID, rows: Sequence[RowValues]) -> None:

@@ -21,6 +21,7 @@ MAX_NEW_FLIP_COUNT = 100
 class Viewer(NamedTuple):
     user_id: UUID
     position: Position
+    undo_count: int
     now: datetime
 
 

@@ -1,7 +1,9 @@
 import pytest
 
+from quidflip.alerts import delivery
+from quidflip.settings import Settings
 from tests.factories.accounts import create_subscriber
-from tests.factories.searches import create_search
+from tests.factories.searches import build_search_body, create_search
 
 ONE_CLICK_FORM = {"List-Unsubscribe": "One-Click"}
 
@@ -48,6 +50,20 @@ def test_only_other_users_are_emailed_afterwards(
     create_new_card()
 
     assert [message["To"] for message in send_alerts(minutes=10)] == ["other@example.com"]
+
+
+def test_link_uses_the_apps_address_without_a_public_url(
+    client, headers, engine, settings, adapters, mailer, create_new_card
+):
+    body = build_search_body(alertsEnabled=True)
+    client.post("https://live.quidflip.example/searches", json=body, headers=headers)
+    create_new_card()
+
+    delivery.send_alerts(engine, Settings(**settings.model_dump(exclude={"public_url"})), adapters)
+
+    assert mailer.messages[0]["List-Unsubscribe"].startswith(
+        "<https://live.quidflip.example/alerts/"
+    )
 
 
 def test_link_succeeds_after_account_deletion(client, headers, unsubscribe_url):

@@ -1,3 +1,5 @@
+from procrastinate.exceptions import ConnectorException
+from procrastinate.manager import JobManager
 from sqlmodel import text
 from typer.testing import CliRunner
 
@@ -47,6 +49,27 @@ def test_every_periodic_task_succeeds_at_start_up(session, settings, adapters, c
         wait_until(lambda: count_finished_tasks() == len(PERIODIC_TASKS))
 
     assert [record.message for record in caplog.records if record.levelname != "INFO"] == []
+
+
+def test_job_whose_outcome_was_not_stored_releases_its_lock(
+    session, settings, adapters, monkeypatch
+):
+    finish_job, lost_job_ids = JobManager.finish_job, []
+
+    async def fail_once(job_manager, job, **options):
+        if job.task_name == "prune_rows" and not lost_job_ids:
+            lost_job_ids.append(job.id)
+            raise ConnectorException
+        await finish_job(job_manager, job, **options)
+
+    def is_job_finished():
+        jobs = text("SELECT id FROM procrastinate_jobs WHERE id = :id")
+        return lost_job_ids and not session.exec(jobs, params={"id": lost_job_ids[0]}).all()
+
+    monkeypatch.setattr(JobManager, "finish_job", fail_once)
+
+    with run_worker_thread(settings, adapters):
+        assert wait_until(is_job_finished)
 
 
 def test_invalid_feed_address_is_reported_in_one_line(database_url):

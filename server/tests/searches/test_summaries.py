@@ -5,6 +5,7 @@ import pytest
 
 from quidflip.marketplace.service import mark_listings_removed, upsert_listings
 from quidflip.searches import summaries
+from quidflip.searches.service import rebuild_query_tokens
 from tests.factories.marketplace import build_listing_record, update_listing
 from tests.factories.searches import build_search_body, create_search
 from tests.factories.valuation import create_card, value_all_listings
@@ -145,6 +146,17 @@ def test_figures_are_right_after_more_changes_than_are_checked(client, session, 
     create_cards(session, 8, clock())
 
     assert get_figures(client) == (8, 69.1)
+
+
+def test_rebuilt_query_tokens_restore_the_figures(client, session, search):
+    search.query_tokens = ["outdated"]
+    session.commit()
+    assert get_figures(client) == (0, None)
+
+    rebuild_query_tokens(session)
+    session.commit()
+
+    assert get_figures(client) == (0, 69.1)
 
 
 def test_new_card_needs_no_deck_scan(client, session, clock, monkeypatch):

@@ -10,12 +10,17 @@ from werkzeug.serving import make_server
 from quidflip.marketplace.feeds.client import FeedClient
 from quidflip.marketplace.feeds.sources import HttpListingSource, HttpSoldSource
 from tests.factories.marketplace import build_listing_record, build_sale_records
+from tests.fakes.clock import START_TIME
 
 FEED_TOKEN = "feed-token"
 
 
 def build_feed_listing(**fields):
     return build_listing_record(**fields).model_dump(mode="json", by_alias=True)
+
+
+def build_feed_sales(now=START_TIME):
+    return [sale.model_dump(mode="json", by_alias=True) for sale in build_sale_records(now=now)]
 
 
 def build_page_response(items, next_cursor=None):
@@ -26,7 +31,7 @@ class LocalFeed:
     def __init__(self):
         self.url = None
         self.listings = []
-        self.sales = [sale.model_dump(mode="json", by_alias=True) for sale in build_sale_records()]
+        self.sales = build_feed_sales()
         self.requests = []
         self.handlers_by_path = {}
         self.release_event = Event()

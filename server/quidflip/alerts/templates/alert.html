@@ -27,7 +27,7 @@
       <td valign="top">
         <h2 style="margin: 0 0 2px; font-size: 17px; line-height: 1.3;">{{ flip.listing.title }}</h2>
         <p class="secondary" style="margin: 0; color: #666666; font-size: 13px;">
-          {{ flip.distance_miles | distance }} · Flip score {{ flip.valuation.flip_score }}
+          {{ flip.distance_miles | distance }} · Flip&nbsp;score&nbsp;{{ flip.valuation.flip_score }}
         </p>
         {% for label in flip.issue_labels %}
         <span style="display: inline-block; margin-top: 6px; padding: 2px 10px; border-radius: 999px;
@@ -46,7 +46,8 @@
         {{ flip.profit_label }}
       </td>
       <td class="divider profit" align="right" style="padding-top: 6px; border-top: 1px solid #E8E8E8;
-        color: #1B7F3B; font-size: 24px; font-weight: 700;">+{{ flip.valuation.profit_gbp | money }}</td>
+        color: #1B7F3B; font-size: 24px; font-weight: 700;
+        white-space: nowrap;">+{{ flip.valuation.profit_gbp | money }}</td>
     </tr>
   </table>
   <a href="{{ flip.listing.source_url }}" style="display: block; padding: 12px; border-radius: 999px;
