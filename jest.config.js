@@ -14,7 +14,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@sentry|uuid)/)',
   ],
-  fakeTimers: { enableGlobally: true, now: Date.UTC(2027, 0, 9, 12) },
   clearMocks: true,
   // The first test of a file also transforms React Native's lazy imports.
   testTimeout: 60_000,

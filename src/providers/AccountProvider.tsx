@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { AccountContext } from '../libs/hooks/useAccount';
 import { useApiClient } from '../libs/hooks/useApiClient';
+import { useUserScope } from '../libs/hooks/useUserScope';
 import { useTheme } from '../libs/theme';
 import { getErrorMessage } from '../libs/utils/error.utils';
 import {
@@ -29,9 +30,18 @@ const LoadedAccountProvider = ({
   account,
   children,
 }: LoadedAccountProviderProps) => {
-  const queryClient = useQueryClient();
+  const { queryClient, swipeQueue } = useUserScope();
   const locationStatus = useLocationStatus(account);
   const previousAccountRef = useRef(account);
+  const { tier, dailyFreeViewed, dailyFreeLimit } = account.entitlement;
+  const isSubscriber = tier === 'plus';
+  const hasAllowance = isSubscriber || dailyFreeViewed < dailyFreeLimit;
+
+  useEffect(() => {
+    if (hasAllowance) {
+      swipeQueue.enqueueDeferredSaves();
+    }
+  }, [hasAllowance, swipeQueue]);
 
   useEffect(() => {
     refreshAccountDependents(queryClient, previousAccountRef.current, account);
@@ -39,12 +49,8 @@ const LoadedAccountProvider = ({
   }, [account, queryClient]);
 
   const value = useMemo(
-    () => ({
-      account,
-      isSubscriber: account.entitlement.tier === 'plus',
-      locationStatus,
-    }),
-    [account, locationStatus],
+    () => ({ account, isSubscriber, locationStatus }),
+    [account, isSubscriber, locationStatus],
   );
   return <AccountContext value={value}>{children}</AccountContext>;
 };

@@ -1,14 +1,25 @@
-import axios, { HttpStatusCode } from 'axios';
+import axios, { AxiosError, type AxiosResponse, HttpStatusCode } from 'axios';
 
 import { type Client, createClient } from '../api/client';
 import { getErrorStatus } from '../libs/utils/error.utils';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 interface Authentication {
   token: string;
   onUnauthorized: () => void;
 }
+
+// A proxy's page with status 200 must not be cached or confirm a swipe.
+const rejectNonJsonBody = (response: AxiosResponse): AxiosResponse => {
+  if (typeof response.data === 'string' && response.data !== '') {
+    throw new AxiosError(
+      'response body must be JSON or empty',
+      AxiosError.ERR_BAD_RESPONSE,
+    );
+  }
+  return response;
+};
 
 export const createApiClient = (
   apiUrl: string,
@@ -19,7 +30,7 @@ export const createApiClient = (
     // Reports a timeout as ETIMEDOUT, distinct from an aborted request.
     transitional: { clarifyTimeoutError: true },
   });
-  instance.interceptors.response.use(undefined, (error: unknown) => {
+  instance.interceptors.response.use(rejectNonJsonBody, (error: unknown) => {
     if (getErrorStatus(error) === HttpStatusCode.Unauthorized) {
       authentication?.onUnauthorized();
     }

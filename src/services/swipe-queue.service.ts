@@ -1,11 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { isRefusal } from '../libs/utils/error.utils';
+import { getErrorCode, isRefusal } from '../libs/utils/error.utils';
 import { createStore, type ReadonlyStore } from '../libs/utils/store.utils';
 import {
   addSwipe,
   addUndo,
   completeOperation,
+  deferSave,
+  isActiveSave,
+  requeueDeferredSaves,
   revertOperation,
 } from './swipe-state.service';
 import type {
@@ -22,12 +25,14 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export interface SwipeSync {
   sendOperation(operation: SwipeOperation): Promise<void>;
   onRefused(operation: SwipeOperation, error: unknown): void;
+  onDeferred(swipe: Swipe): void;
   onDrained(): void;
 }
 
 export interface SwipeQueue extends ReadonlyStore<SwipeQueueState> {
   enqueueSwipe(swipe: Swipe): void;
   enqueueUndo(swipeId: string): void;
+  enqueueDeferredSaves(): void;
   /** Sends the queued operations now. Resolves to whether none remains. */
   flush(): Promise<boolean>;
   /** Stops sending and writing. Resolves once the last write has finished. */
@@ -56,6 +61,7 @@ export const openSwipeQueue = async ({
   const store = createStore<SwipeQueueState>({
     operations: [],
     records: [],
+    deferredSaves: [],
     undoStack: [],
     failureCount: 0,
     ...storedSwipes,
@@ -69,9 +75,9 @@ export const openSwipeQueue = async ({
     if (isStopped) {
       return;
     }
-    const { operations, records } = state;
+    const { operations, records, deferredSaves } = state;
     lastWrite = lastWrite
-      .then(() => storage.write({ operations, records }))
+      .then(() => storage.write({ operations, records, deferredSaves }))
       .catch(onStorageError);
     store.setState(state);
   };
@@ -80,6 +86,20 @@ export const openSwipeQueue = async ({
     const failureCount = store.getState().failureCount + 1;
     store.setState({ ...store.getState(), failureCount });
     retryTimer = setTimeout(flush, getRetryDelayMs(failureCount));
+  };
+
+  const handleRefusal = (operation: SwipeOperation, error: unknown) => {
+    const state = store.getState();
+    if (
+      getErrorCode(error) === 'daily_limit_reached' &&
+      isActiveSave(state, operation)
+    ) {
+      commitState(deferSave(state, operation));
+      sync.onDeferred(operation.swipe);
+    } else {
+      commitState(revertOperation(state, operation));
+      sync.onRefused(operation, error);
+    }
   };
 
   /** Resolves to whether `operation` left the queue. */
@@ -95,8 +115,7 @@ export const openSwipeQueue = async ({
         scheduleRetry();
         return false;
       }
-      commitState(revertOperation(store.getState(), operation));
-      sync.onRefused(operation, error);
+      handleRefusal(operation, error);
     }
     if (store.getState().operations.length === 0) {
       sync.onDrained();
@@ -131,6 +150,12 @@ export const openSwipeQueue = async ({
     enqueueUndo: swipeId => {
       commitState(addUndo(store.getState(), swipeId));
       flush();
+    },
+    enqueueDeferredSaves: () => {
+      if (store.getState().deferredSaves.length > 0) {
+        commitState(requeueDeferredSaves(store.getState()));
+        flush();
+      }
     },
     stop: () => {
       isStopped = true;

@@ -57,6 +57,7 @@ export const revertOperation = (
   state: SwipeQueueState,
   { type, swipe }: SwipeOperation,
 ): SwipeQueueState => ({
+  ...state,
   operations: state.operations.filter(queued => queued.swipe.id !== swipe.id),
   records:
     type === 'undo'
@@ -64,4 +65,36 @@ export const revertOperation = (
       : state.records.filter(({ id }) => id !== swipe.id),
   undoStack: state.undoStack.filter(({ id }) => id !== swipe.id),
   failureCount: 0,
+});
+
+/** Whether `operation` is a save that has not been undone since. */
+export const isActiveSave = (
+  state: SwipeQueueState,
+  { swipe }: SwipeOperation,
+): boolean =>
+  swipe.direction === 'right' &&
+  !state.operations.some(
+    queued => queued.type === 'undo' && queued.swipe.id === swipe.id,
+  );
+
+export const deferSave = (
+  state: SwipeQueueState,
+  operation: SwipeOperation,
+): SwipeQueueState => ({
+  ...completeOperation(state, operation),
+  deferredSaves: [...state.deferredSaves, operation.swipe],
+  undoStack: state.undoStack.filter(({ id }) => id !== operation.swipe.id),
+});
+
+export const requeueDeferredSaves = (
+  state: SwipeQueueState,
+): SwipeQueueState => ({
+  ...state,
+  operations: [
+    ...state.operations,
+    ...state.deferredSaves.map(
+      (swipe): SwipeOperation => ({ type: 'swipe', swipe }),
+    ),
+  ],
+  deferredSaves: [],
 });

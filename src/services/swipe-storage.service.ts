@@ -37,6 +37,7 @@ const storedSwipesSchema = z.object({
       isUndone: z.boolean(),
     }),
   ),
+  deferredSaves: z.array(swipeSchema),
 });
 
 export const createSwipeStorage = (

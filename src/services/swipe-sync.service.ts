@@ -49,6 +49,11 @@ export const createSwipeSync = (
     restoreDeckCard(queryClient, card);
   };
 
+  const refreshDeckAndAccount = () => {
+    queryClient.invalidateQueries({ queryKey: queryKeys.decks });
+    queryClient.invalidateQueries({ queryKey: queryKeys.account });
+  };
+
   return {
     sendOperation: async operation => {
       const { type, swipe } = operation;
@@ -61,8 +66,15 @@ export const createSwipeSync = (
 
     onRefused: (operation, error) => {
       showToast('error', describeRefusal(operation, error));
-      queryClient.invalidateQueries({ queryKey: queryKeys.decks });
-      queryClient.invalidateQueries({ queryKey: queryKeys.account });
+      refreshDeckAndAccount();
+    },
+
+    onDeferred: ({ card }) => {
+      showToast(
+        'info',
+        `You've used today's free flips. We'll save “${card.listing.title}” when you have more.`,
+      );
+      refreshDeckAndAccount();
     },
 
     onDrained: () => refreshSavedFlips(queryClient),

@@ -27,6 +27,8 @@ export interface StoredSwipes {
   operations: SwipeOperation[];
   /** Oldest first. */
   records: SwipeRecord[];
+  /** Saves that exceeded the daily limit, kept until the allowance returns. */
+  deferredSaves: Swipe[];
 }
 
 export interface SwipeQueueState extends StoredSwipes {

@@ -1,4 +1,4 @@
-// render-app.tsx is imported directly, because it loads every screen.
+// deck.ts and render-app.tsx are imported directly, because they load screens.
 export * from './account-builders';
 export * from './device-events';
 export * from './fake-services';

@@ -1,3 +1,7 @@
+// Loaded before the timers are faked: on import it replaces any fake clock, and
+// React's scheduler would keep the replaced clock's setImmediate.
+import '@testing-library/react-native';
+
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -13,10 +17,11 @@ jest.mock('react-native-safe-area-context', () => ({
   },
 }));
 
-setUpTests();
-
-const START_TIME_MS = Date.now();
+const START_TIME_MS = Date.parse('2027-01-09T12:00:00Z');
 const WINDOW_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+jest.useFakeTimers({ now: START_TIME_MS });
+setUpTests();
 
 let consoleMessages: string[] = [];
 

@@ -83,6 +83,7 @@ export const SwipeCard = ({
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
+        testID={`card-${card.listingId}`}
         style={[
           styles.card,
           cardShadow,

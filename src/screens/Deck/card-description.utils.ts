@@ -1,7 +1,7 @@
 import type { Card } from '../../api';
 import { formatDistance } from '../../libs/utils/distance.utils';
 import {
-  isProfitConditional,
+  formatProfitCondition,
   ISSUE_WORDING,
 } from '../../libs/utils/issue.utils';
 import { formatMoney, formatPrice } from '../../libs/utils/money.utils';
@@ -14,7 +14,7 @@ export const describeCard = ({
 }: Card): string => {
   const { profitGBP, askingGBP, flipScore, issues } = valuation;
   const outcome = profitGBP < 0 ? 'loss' : 'profit';
-  const condition = isProfitConditional(issues) ? ' if it works' : '';
+  const condition = formatProfitCondition(issues);
   return [
     listing.title,
     `Estimated ${outcome} ${formatMoney(Math.abs(profitGBP))}${condition}`,
