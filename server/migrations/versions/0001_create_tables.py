@@ -101,7 +101,7 @@ def upgrade() -> None:
         "product_name",
         sa.Column("key", sa.String(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
-        sa.Column("words", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("word_prefixes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("sale_count", sa.Integer(), nullable=False),
         sa.Column("last_sold_at", sa.Date(), nullable=False),
         sa.PrimaryKeyConstraint("key"),
@@ -114,9 +114,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("sale_count >= 3"),
     )
     op.create_index(
-        "ix_product_name_words",
+        "ix_product_name_word_prefixes",
         "product_name",
-        ["words"],
+        ["word_prefixes"],
         unique=False,
         postgresql_using="gin",
         postgresql_where=sa.text("sale_count >= 3"),
