@@ -1,25 +1,68 @@
 """Index tokens for titles and search queries."""
 
 import re
+from functools import lru_cache
 
-_TOKEN_PATTERN = re.compile(r"[a-z0-9]+")
-_PLAYSTATION_PATTERN = re.compile(r"\b(?:play ?station|ps) ?([1-5])\b")
+from quidflip.matching.lexer import convert_words, read_terms
+from quidflip.matching.lexicon import LEXICON, build_phrase_key
+from quidflip.matching.scanner import WORD_CACHE_SIZE, scan_words
+from quidflip.matching.terms import MAKER_ROLES, Role, Term
+from quidflip.matching.word_classes import classify_word
+
+_UNINDEXED_ROLES = frozenset({Role.SEPARATOR, Role.STOP, Role.WITH, Role.AND, Role.OR, Role.FOR})
+_CODE_STEM_PATTERN = re.compile(r"([a-z]+)(\d+)")
 
 
 def tokenize_title(title: str) -> list[str]:
     """Return the distinct normalised tokens under which title is indexed."""
-    return list(dict.fromkeys(_TOKEN_PATTERN.findall(_PLAYSTATION_PATTERN.sub(r"ps\1", title.lower()))))
+    words = scan_words(title)
+    # The words are indexed singly too, so that "table" finds "table saw".
+    word_terms = (LEXICON.get(word) or classify_word(word) for word in words if word.isalpha())
+    tokens: set[str] = set()
+    for term in {*convert_words(words), *word_terms}:
+        tokens.update(_list_term_tokens(term))
+    return sorted(tokens)
 
 
 def tokenize_query(query: str) -> list[str]:
     """Return the tokens that tokenize_title must yield for a title to match query."""
-    return tokenize_title(query)
+    tokens = sorted({term.text for term in _read_query_terms(query)})
+    # An empty list is a subset of every title's tokens, and would match them all.
+    return tokens or [query.strip().casefold()]
 
 
 def get_alias_prefix(query: str, title: str) -> str | None:
-    """Return query's name for the product when title matches it only through an alias."""
-    query_words = _TOKEN_PATTERN.findall(query.lower())
-    missing_words = [word for word in query_words if word not in title.lower()]
-    if missing_words and set(tokenize_query(query)) <= set(tokenize_title(title)):
-        return " ".join(missing_words).upper()
-    return None
+    """Return the product name in query when title matches it only through an alias."""
+    if not set(tokenize_query(query)) <= set(tokenize_title(title)):
+        return None
+    query_key, title_text = build_phrase_key(query), " ".join(title.casefold().split())
+    labels = [
+        term.label
+        for term in _read_query_terms(query)
+        if term.role in MAKER_ROLES
+        and term.text not in title_text
+        and (build_phrase_key(term.text) in query_key or query_key not in build_phrase_key(title))
+    ]
+    return " ".join(dict.fromkeys(labels)) or None
+
+
+def _read_query_terms(query: str) -> list[Term]:
+    terms = [term for term in read_terms(query) if _list_term_tokens(term)]
+    implied_brands = {term.brand for term in terms if term.role is not Role.BRAND}
+    return [term for term in terms if term.text not in implied_brands]
+
+
+@lru_cache(WORD_CACHE_SIZE)
+def _list_term_tokens(term: Term) -> frozenset[str]:
+    """Return term's text and the broader tokens that it implies: "xbox one" for "xbox one s"."""
+    if term.role in _UNINDEXED_ROLES or not term.text:
+        return frozenset()
+    words = term.text.split()
+    tokens = {" ".join(words[: length + 1]) for length in range(len(words))}
+    if term.brand:
+        tokens.add(term.brand)
+    if term.role is Role.CODE and (stem := _CODE_STEM_PATTERN.match(term.text)):
+        tokens.update(part for part in stem.groups() if len(part) >= 3)
+        if len(stem[2]) >= 3:
+            tokens.add(stem.group())
+    return frozenset(tokens)

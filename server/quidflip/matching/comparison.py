@@ -1,0 +1,96 @@
+"""Decides whether a sale names the same product as a listing."""
+
+from enum import Enum, auto
+
+from quidflip.matching.model_codes import is_specific_code
+from quidflip.matching.offers import OfferKind
+from quidflip.matching.product_identity import Product
+from quidflip.matching.vocabulary_files import UNKNOWN_CATEGORY
+
+MIN_SHARED_WORD_RATIO = 2 / 3
+MIN_FULL_NAME_WORD_COUNT = 2
+
+
+class Relation(Enum):
+    SAME = auto()
+    MORE_SPECIFIC = auto()  # The sale has the listing's name and more: "iPad 9" for "iPad".
+    OTHER_VARIANT = auto()
+    OTHER_TYPE = auto()  # Another type of product with the name: "PS5 controller" for "PS5".
+    UNRELATED = auto()
+
+
+def compare_products(product: Product, mentions: frozenset[str], sale: Product) -> Relation:
+    """Compare a listing's product and mentions with a sale that has its candidate tokens."""
+    if not _is_same_maker(product, sale):
+        return Relation.UNRELATED
+    if not _is_same_type(product, sale):
+        return Relation.OTHER_TYPE
+    if product.lines != sale.lines or product.variants != sale.variants:
+        return Relation.OTHER_VARIANT
+    if not product.models:
+        return _compare_without_model(product, mentions, sale)
+    is_same = product.models == sale.models and _covers_words(mentions, sale)
+    return Relation.SAME if is_same else Relation.OTHER_VARIANT
+
+
+def _are_compatible(values: frozenset[str], other_values: frozenset[str]) -> bool:
+    return not values or not other_values or not values.isdisjoint(other_values)
+
+
+def _is_same_maker(product: Product, sale: Product) -> bool:
+    if not _are_compatible(product.series, sale.series):
+        return False
+    if bool(product.brands) != bool(sale.brands):
+        return _is_recognisable_without_brand(product) and _is_recognisable_without_brand(sale)
+    # A second brand is a board's maker in "MSI GeForce", but sets the price in "Scuf PS5 pad".
+    is_model_decisive = product.category.is_model_sufficient or product.has_specific_model
+    return (
+        _are_compatible(product.brands, sale.brands)
+        if is_model_decisive
+        else product.brands == sale.brands
+    )
+
+
+def _is_recognisable_without_brand(product: Product) -> bool:
+    """Return whether the name needs no brand, as "1080 Ti" and "Aeron chair" do not."""
+    if product.distinctive_words or product.series:
+        return True
+    if not product.has_specific_model:
+        return False
+    return not product.models[0].isdigit() or bool(
+        product.variants or product.nouns or product.brands
+    )
+
+
+def _is_same_type(product: Product, sale: Product) -> bool:
+    categories, sale_categories = (
+        frozenset(each.categories) - {UNKNOWN_CATEGORY} for each in (product, sale)
+    )
+    category = product.category
+    is_type_implied = product.kind is OfferKind.ITEM and (
+        category.is_model_sufficient
+        or product.has_specific_model
+        or (category.is_colour_significant and bool(product.models))
+    )
+    return _are_compatible(categories, sale_categories) and (
+        is_type_implied or _are_compatible(product.nouns, sale.nouns)
+    )
+
+
+def _covers_words(mentions: frozenset[str], sale: Product) -> bool:
+    """Return whether the listing mentions enough of the words in the sale's name."""
+    return len(mentions.intersection(sale.words)) >= MIN_SHARED_WORD_RATIO * len(sale.words)
+
+
+def _compare_without_model(product: Product, mentions: frozenset[str], sale: Product) -> Relation:
+    if product.identifiers:
+        is_other = product.identifiers.isdisjoint(sale.identifiers)
+        return Relation.OTHER_VARIANT if is_other else Relation.SAME
+    if sale.identifiers or (sale.series - product.series and not (product.lines or product.words)):
+        return Relation.MORE_SPECIFIC
+    if sale.models:
+        # "LEGO Hogwarts Castle" names the set without its number.
+        is_named_in_full = len(product.distinctive_words) >= MIN_FULL_NAME_WORD_COUNT
+        if not (is_named_in_full and is_specific_code(sale.models[0])):
+            return Relation.MORE_SPECIFIC
+    return Relation.SAME if _covers_words(mentions, sale) else Relation.MORE_SPECIFIC

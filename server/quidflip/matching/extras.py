@@ -1,0 +1,90 @@
+"""Tells an object that comes with a product from one that is the item for sale."""
+
+from quidflip.matching.category_inference import is_component
+from quidflip.matching.offers import Offer
+from quidflip.matching.terms import FAMILY_ROLES, MODEL_ROLES, OBJECT_ROLES, Role, get_term
+
+_IDENTITY_ROLES = MODEL_ROLES | {Role.LINE}
+_CLOSING_ROLES = MODEL_ROLES | {Role.SEPARATOR, Role.MEASURE, Role.COUNT, Role.NEW}
+
+
+def find_other_object(offer: Offer) -> int | None:
+    """Return the index of the first object in the subject that is not the product itself."""
+    for index, term in enumerate(offer.subject):
+        if (
+            term.role in OBJECT_ROLES
+            and not offer.is_own_noun(term)
+            and not _describes_product(offer, index)
+        ):
+            return index
+    return None
+
+
+def find_extra_start(offer: Offer, index: int) -> int | None:
+    """Return where the extras start, if the object at index is one although no "with" says so."""
+    previous_term = get_term(offer.subject, index - 1)
+    if not _is_extra(offer, index):
+        return None
+    has_own_capacity = (
+        previous_term.dimension == "capacity" and offer.subject[index].text == "memory card"
+    )
+    return index - 1 if has_own_capacity or _is_counted(offer, index) else index
+
+
+def _describes_product(offer: Offer, index: int) -> bool:
+    """Return whether the object at index is a description, as in "LCD monitor" or "256GB SSD"."""
+    terms, category = offer.subject, offer.category
+    term = terms[index]
+    if term.role is Role.PART:
+        return False
+    if category.has_components and is_component(term):
+        return index > 0
+    if term.text in category.feature_texts:
+        return (
+            any(offer.is_own_noun(other) or other.role is Role.MEASURE for other in terms[index:])
+            or get_term(terms, index - 1).role is Role.MEASURE
+        )
+    if offer.is_own_noun(get_term(terms, index + 1)):
+        follows_model = any(earlier.role in _IDENTITY_ROLES for earlier in terms[:index])
+        return not follows_model or term.role is Role.NOUN or terms[index - 1].role is Role.MEASURE
+    # "Amp" is a name in "GTX 1080 Amp 8GB", where the description of the product goes on.
+    is_possible_name = term.role is Role.NOUN and not (
+        is_component(term) or category.software_category
+    )
+    return is_possible_name and any(map(offer.is_item_evidence, terms[index:]))
+
+
+def _is_extra(offer: Offer, index: int) -> bool:
+    terms, category = offer.subject, offer.category
+    term, earlier_terms = terms[index], terms[:index]
+    next_role = get_term(terms, index + 1).role
+    name_index = next(
+        (i for i in range(index) if terms[i].role in _IDENTITY_ROLES | {Role.WORD}), None
+    )
+    if term.role is Role.PART or next_role is Role.ONLY or name_index is None:
+        return False
+    if next_role is Role.INCLUDED or any(other.role is Role.MARKER for other in earlier_terms):
+        return True
+    if term.text in category.kit_words and any(
+        other.dimension in category.kit_details for other in terms
+    ):
+        return any(other.role is Role.CODE or offer.is_own_noun(other) for other in earlier_terms)
+    evidence_index = next(
+        (i for i in range(name_index, index) if offer.is_item_evidence(terms[i])), None
+    )
+    if evidence_index is None or term.text == "box":
+        return _is_counted(offer, index)
+    # In "camera case" the object ends the product's own phrase, and in "camera, case" it does not.
+    return any(other.role in _CLOSING_ROLES for other in terms[evidence_index + 1 : index])
+
+
+def _is_counted(offer: Offer, index: int) -> bool:
+    """Return whether the object at index has a count after the name, as in "PS4 2 controllers"."""
+    count, name_terms = get_term(offer.subject, index - 1), offer.subject[: max(index - 1, 0)]
+    if count.role not in (Role.NUMBER, Role.COUNT) or not name_terms:
+        return False
+    if any(term.role in FAMILY_ROLES for term in name_terms):
+        # After a line with numbered models, the number is the model: "iPad 2 case".
+        is_platform = bool(offer.category.software_category)
+        return is_platform and name_terms[-1].role not in (Role.WORD, Role.STOP)
+    return any(term.role is Role.CODE for term in name_terms)

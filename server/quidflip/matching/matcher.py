@@ -1,0 +1,69 @@
+"""Matches titles against completed sales."""
+
+from collections.abc import Callable, Iterable
+from dataclasses import replace
+from functools import lru_cache
+
+from quidflip.matching.candidates import CandidateSales, ProductSales
+from quidflip.matching.offers import OfferKind
+from quidflip.matching.prices import MIN_SALE_COUNT
+from quidflip.matching.products import list_candidate_tokens, names_product
+from quidflip.matching.results import Match, NoMatch, NoMatchReason
+from quidflip.matching.sales import ParsedSale
+from quidflip.matching.selection import (
+    Version,
+    get_max_price_spread,
+    select_version_sales,
+    value_selection,
+)
+from quidflip.matching.suggestions import suggest_words
+from quidflip.matching.titles import ParsedTitle, parse_title
+
+CANDIDATE_CACHE_SIZE = 8
+STEP_CACHE_SIZE = 128
+
+# Returns the sales whose index tokens include all the given ones.
+SaleLoader = Callable[[tuple[str, ...]], Iterable[ParsedSale]]
+
+
+class Matcher:
+    """Each step is cached by its inputs, so titles sorted by product key share most of the work."""
+
+    def __init__(self, load_sales: SaleLoader) -> None:
+        def load_candidates(tokens: tuple[str, ...]) -> CandidateSales:
+            return CandidateSales(load_sales(tokens) if tokens else ())
+
+        self._load_candidates = lru_cache(CANDIDATE_CACHE_SIZE)(load_candidates)
+        self._select_product = lru_cache(STEP_CACHE_SIZE)(CandidateSales.select_product)
+        self._select_version = lru_cache(STEP_CACHE_SIZE)(select_version_sales)
+        self._value_selection = lru_cache(STEP_CACHE_SIZE)(value_selection)
+
+    def match_title(self, title: str) -> Match | NoMatch:
+        listing = parse_title(title)
+        if listing.product.kind is OfferKind.LOT:
+            return NoMatch(NoMatchReason.MULTIPLE_ITEMS)
+        if not names_product(listing):
+            return NoMatch(NoMatchReason.NO_PRODUCT)
+        product_sales = self._find_product_sales(listing)
+        if product_sales.is_product_range:
+            return NoMatch(NoMatchReason.NO_PRODUCT)
+        selection = self._select_version(product_sales, Version.from_title(listing))
+        if len(selection.sales) < MIN_SALE_COUNT:
+            return NoMatch(NoMatchReason.TOO_FEW_SALES, len(selection.sales))
+        wording = selection.price_words.filter_words(listing.wording)
+        result = self._value_selection(selection, wording, get_max_price_spread(listing.product))
+        if isinstance(result, NoMatch):
+            return result
+        return replace(result, matched_query=listing.display_name, category=listing.category)
+
+    def suggest_words(self, title: str) -> tuple[str, ...]:
+        """Return words to add to a title that has no match."""
+        listing = parse_title(title)
+        product_sales = self._find_product_sales(listing)
+        return suggest_words(title, product_sales.sales + product_sales.more_specific_sales)
+
+    def _find_product_sales(self, listing: ParsedTitle) -> ProductSales:
+        candidates = self._load_candidates(list_candidate_tokens(listing.product))
+        return self._select_product(
+            candidates, listing.product, listing.mentions & candidates.name_words
+        )

@@ -1,0 +1,132 @@
+"""Recognises empty boxes, replicas, lots and titles that offer a choice of models."""
+
+import re
+from itertools import pairwise
+
+from quidflip.matching.offers import Offer, OfferKind
+from quidflip.matching.terms import (
+    MAKER_ROLES,
+    MODEL_ROLES,
+    OBJECT_ROLES,
+    SEPARATOR,
+    Role,
+    Term,
+    Terms,
+    get_term,
+)
+
+_COUNT_WORDS = frozenset({"two", "three", "four", "five", "six", "ten"})
+_TRAILING_COUNT_PATTERN = re.compile(r"x(?:[2-9]|[1-5]0)")
+_OPENING_ROLES = frozenset({Role.FILLER, Role.SEPARATOR, Role.SEALED, Role.NEW, Role.STOP})
+_LIST_ROLES = frozenset({Role.SEPARATOR, Role.OR, Role.AND, Role.VARIANT, Role.LINE})
+
+
+def classify_kind(offer: Offer, model: Term | None) -> OfferKind:
+    terms = offer.subject + offer.extras
+    for previous_term, term in pairwise((SEPARATOR, *terms)):
+        if previous_term.role is Role.WITHOUT:
+            if term.role is Role.NOUN and offer.is_own_noun(term):
+                return OfferKind.BOX_ONLY  # "No console".
+        elif term.role is Role.REPLICA:
+            return OfferKind.REPLICA
+        elif term.role is Role.BOX_ONLY and previous_term.role is not Role.WITH:
+            return OfferKind.BOX_ONLY
+    if offer.kind is OfferKind.ITEM and _has_several_items(offer, model):
+        return OfferKind.LOT
+    return offer.kind
+
+
+def _has_several_items(offer: Offer, model: Term | None) -> bool:
+    return (
+        any(term.role is Role.LOT for term in offer.subject)
+        or any(term.text == "job lot" for term in offer.extras)
+        or _has_leading_count(offer.subject, model)
+        or _has_trailing_count(offer.subject, model)
+        or _has_counted_line(offer.subject, model)
+        or _has_second_product(offer)
+        or (model is not None and _has_second_model(offer, model))
+    )
+
+
+def _has_leading_count(terms: Terms, model: Term | None) -> bool:
+    index = next((i for i, term in enumerate(terms) if term.role not in _OPENING_ROLES), 0)
+    term, next_term = get_term(terms, index), get_term(terms, index + 1)
+    if term is model or term.text in ("1", "1x"):
+        return False
+    if term.role is Role.COUNT or _TRAILING_COUNT_PATTERN.fullmatch(term.text):
+        return True
+    is_small_number = index == 0 and term.role is Role.NUMBER and len(term.text) == 1
+    return (
+        is_small_number or term.text in _COUNT_WORDS
+    ) and next_term.role in MAKER_ROLES | _OPENING_ROLES
+
+
+def _has_trailing_count(terms: Terms, model: Term | None) -> bool:
+    return any(
+        term.role is Role.CODE
+        and term is not model
+        and get_term(terms, index + 1).role in _OPENING_ROLES | {Role.COLOUR}
+        and _TRAILING_COUNT_PATTERN.fullmatch(term.text)
+        for index, term in enumerate(terms)
+    )
+
+
+def _has_counted_line(terms: Terms, model: Term | None) -> bool:
+    """Return whether the title says "2 iPhones"."""
+    return any(
+        term.role is Role.LINE
+        and count is not model
+        and re.fullmatch(r"[2-5]x?", count.text)
+        and count.role is not Role.GENERATION
+        for count, term in pairwise(terms)
+    )
+
+
+def _has_second_product(offer: Offer) -> bool:
+    """Return whether the title names two product lines, as in "PS4 and Xbox One"."""
+    if offer.noun or offer.category.is_colour_significant:
+        return False
+    terms = offer.subject + offer.extras
+    lines = [
+        term
+        for index, term in enumerate(terms)
+        if term.role is Role.LINE
+        and term.categories[0] != "peripherals"
+        and (index < len(offer.subject) or not _is_followed_by_object(terms, index))
+    ]
+    is_own_line = bool(lines) and offer.category_name in lines[0].categories
+    return is_own_line and any(line.text not in lines[0].text for line in lines)
+
+
+def _is_followed_by_object(terms: Terms, index: int) -> bool:
+    return any(term.role in OBJECT_ROLES for term in terms[index + 1 : index + 4])
+
+
+def _has_second_model(offer: Offer, model: Term) -> bool:
+    """Return whether the model starts a list, as in "6/6s", "S22 | S22+" or "7 and iPhone 8"."""
+    terms = offer.subject + offer.extras
+    if model not in terms or offer.category.is_colour_significant:
+        return False
+    start = terms.index(model) + 1
+    is_in_list = True
+    for index in range(start, len(terms)):
+        term, previous_term = terms[index], terms[index - 1]
+        if term.role in MODEL_ROLES and (is_in_list or previous_term.role in MAKER_ROLES):
+            if term.text == model.text:
+                if _get_variant(terms, index + 1) != _get_variant(terms, start) and is_in_list:
+                    return True
+            elif _is_sibling(model, term) and not _is_followed_by_object(terms, index):
+                return index > start or term.role is Role.CODE or len(term.text) > 1
+        is_in_list = is_in_list and term.role in _LIST_ROLES
+    return False
+
+
+def _get_variant(terms: Terms, index: int) -> str:
+    term = get_term(terms, index)
+    return term.text if term.role is Role.VARIANT else ""
+
+
+def _is_sibling(model: Term, term: Term) -> bool:
+    """Return whether two models have the same letters before a number of the same length."""
+    shapes = {re.sub(r"\d", "0", re.sub(r"[a-z]+$", "", text)) for text in (model.text, term.text)}
+    return len(shapes) == 1 and term.role is not Role.GENERATION

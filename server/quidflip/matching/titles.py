@@ -1,0 +1,95 @@
+"""Parses a title into what identifies its product and the kind of offer that it makes."""
+
+from dataclasses import dataclass
+from functools import lru_cache
+
+from quidflip.matching.details import Details, is_option, read_details
+from quidflip.matching.lexer import read_terms
+from quidflip.matching.names import Name, read_name
+from quidflip.matching.offers import Offer, OfferKind
+from quidflip.matching.product_identity import Product, build_product, select_makers
+from quidflip.matching.software import SOFTWARE_CATEGORIES, identify_software, read_software_name
+from quidflip.matching.subjects import read_offer
+from quidflip.matching.terms import MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
+from quidflip.matching.vocabulary_files import ACCESSORY_CATEGORY, UNKNOWN_CATEGORY
+
+TITLE_CACHE_SIZE = 20_000
+
+_MENTION_ROLES = WORD_ROLES | MODEL_ROLES | {Role.COLOUR, Role.MARKER, Role.BRAND, Role.NOUN}
+_WORDING_ROLES = _MENTION_ROLES | {Role.FILLER, Role.ACCESSORY}
+_CONDITION_ROLES = frozenset({Role.SEALED, Role.NEW, Role.FAULTY})
+_SPARE_ROLES = frozenset({Role.ACCESSORY, Role.FITTED_PART, Role.PART})
+_NAMED_DIMENSIONS = frozenset({"capacity", "year", "aperture", "length", "volume", "screen"})
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedTitle:
+    product: Product
+    details: Details
+    conditions: frozenset[Role]
+    mentions: frozenset[str]  # Every word about the subject, whether or not it is in the name.
+    wording: frozenset[str]  # mentions, with the sales talk and the extras.
+    category: str
+    display_name: str
+
+
+@lru_cache(TITLE_CACHE_SIZE)
+def parse_title(title: str) -> ParsedTitle:
+    terms = read_terms(title)
+    offer = identify_software(read_offer(terms))
+    is_software = offer.category_name in SOFTWARE_CATEGORIES
+    name = read_software_name(offer) if is_software else read_name(offer)
+    details = _build_details(offer, name)
+    product = build_product(offer, name, details)
+    return ParsedTitle(
+        product=product,
+        details=details,
+        conditions=_list_conditions(terms),
+        mentions=frozenset(term.text for term in offer.subject if term.role in _MENTION_ROLES),
+        wording=frozenset(term.text for term in terms if term.role in _WORDING_ROLES and term.text),
+        category=_get_category(product),
+        display_name=_build_display_name(offer, name, details),
+    )
+
+
+def _build_details(offer: Offer, name: Name) -> Details:
+    values = read_details(offer, name.model)
+    values["edition"] = {term.text for term in name.edition}
+    values["submodel"] = {term.text for term in name.submodel}
+    values["code"] = {term.text for term in name.codes}
+    dimensions = values.keys() - offer.category.ignored_details - {"size"}
+    return {name: frozenset(values[name]) for name in sorted(dimensions) if values[name]}
+
+
+def _list_conditions(terms: Terms) -> frozenset[Role]:
+    """Return the conditions of the item itself, of which "new battery" gives none."""
+    return frozenset(
+        term.role
+        for index, term in enumerate(terms)
+        if term.role in _CONDITION_ROLES
+        and get_term(terms, index - 1).role not in (Role.WITH, Role.WITHOUT)
+        and (term.role is Role.FAULTY or get_term(terms, index + 1).role not in _SPARE_ROLES)
+    )
+
+
+def _get_category(product: Product) -> str:
+    is_spare = product.kind in (OfferKind.ACCESSORY, OfferKind.PART)
+    category = product.categories[0]
+    return ACCESSORY_CATEGORY if is_spare and category != UNKNOWN_CATEGORY else category
+
+
+def _build_display_name(offer: Offer, name: Name, details: Details) -> str:
+    name_terms = {*select_makers(offer), *name.models, *name.words, *name.variants, *name.edition}
+    is_noun_needed = not name.models and all(term.role is not Role.LINE for term in name_terms)
+    labels = (
+        term.label
+        for term in offer.subject
+        if term in name_terms
+        or term is offer.noun
+        or (is_noun_needed and offer.is_own_noun(term))
+        or (term.dimension in _NAMED_DIMENSIONS and term.text in details.get(term.dimension, ()))
+        or (term in name.codes and not name.models)
+        or (offer.category.is_colour_significant and term.role in (Role.WORD, Role.COLOUR))
+        or is_option(term, offer.category_name)
+    )
+    return " ".join(dict.fromkeys(labels))
