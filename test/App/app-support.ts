@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AccountResponse } from '../../src/api';
 import { type FakeServices, flushUpdates, mockApi } from '../support';
-import { mockDeck, mockSwipeRoutes, pressButton } from '../support/deck';
+import { mockDeck, mockSwipeRoutes, pressButtonAndWait } from '../support/deck';
 
 export const mockSignedInRoutes = () => {
   mockDeck();
@@ -20,7 +20,7 @@ export const signInAs = async (account: AccountResponse) => {
   mockApi.onGet('/account').reply(200, account);
 
   fireEvent.changeText(screen.getByLabelText('Email'), account.email);
-  await pressButton('Send code');
+  await pressButtonAndWait('Send code');
   fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
   await flushUpdates();
 };

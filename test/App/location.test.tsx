@@ -8,7 +8,7 @@ import {
   mockApi,
   returnToForeground,
 } from '../support';
-import { getTopTitle, pressButton } from '../support/deck';
+import { getTopTitle, pressButtonAndWait } from '../support/deck';
 import { renderApp } from '../support/render-app';
 import { mockSignedInRoutes } from './app-support';
 
@@ -43,7 +43,7 @@ test('an account without a location reaches the deck after giving one', async ()
   services.location.checkPermission.mockResolvedValue('granted');
   mockApi.onPut('/account/location').reply(200, buildDeviceAccount());
 
-  await pressButton('Use my location');
+  await pressButtonAndWait('Use my location');
 
   expect(getTopTitle()).toBe('Item 1');
 });
@@ -54,7 +54,7 @@ describe('revoked permission', () => {
     mockApi.onPut('/account/location').reply(200, buildSubscriber());
 
     fireEvent.changeText(screen.getByLabelText('Postcode'), 'SW1A 1AA');
-    await pressButton('Use this postcode');
+    await pressButtonAndWait('Use this postcode');
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -64,7 +64,7 @@ describe('revoked permission', () => {
     location.checkPermission.mockResolvedValue('granted');
     mockApi.onPut('/account/location').reply(200, buildDeviceAccount());
 
-    await pressButton('Use my location');
+    await pressButtonAndWait('Use my location');
 
     expect(getTopTitle()).toBe('Item 1');
   });

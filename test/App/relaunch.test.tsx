@@ -17,7 +17,7 @@ import {
   getTopTitle,
   mockFreeDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
 } from '../support/deck';
 import { closeApp, launchApp, renderApp } from '../support/render-app';
 import { getStoredText, mockSignedInRoutes } from './app-support';
@@ -71,7 +71,7 @@ describe('cache', () => {
   });
 
   test('does not show a swiped card again', async () => {
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
     await relaunchOffline();
 
@@ -85,7 +85,7 @@ describe('cache', () => {
     await returnToForeground();
 
     await relaunchOffline();
-    await pressButton('Saved');
+    await pressButtonAndWait('Saved');
 
     expect(screen.getByText('Canon EOS 250D')).toBeOnTheScreen();
   });
@@ -137,9 +137,9 @@ describe('cache', () => {
 describe('queue', () => {
   const queueSwipes = async () => {
     mockApi.onPost('/swipes').networkError();
-    await pressButton('Save');
-    await pressButton('Skip');
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Skip');
+    await pressButtonAndWait('Save');
   };
 
   const restoreServer = () => {
@@ -165,7 +165,7 @@ describe('queue', () => {
     await queueSwipes();
 
     await relaunchOffline();
-    await pressButton('Saved');
+    await pressButtonAndWait('Saved');
 
     expect(
       screen.getAllByText(/^Item/).map(title => title.props.children),
@@ -174,8 +174,8 @@ describe('queue', () => {
 
   test('takes a save from Card detail offline and sends it on reconnection', async () => {
     await relaunchOffline();
-    await pressButton(/^Item 1/);
-    await pressButton('Save');
+    await pressButtonAndWait(/^Item 1/);
+    await pressButtonAndWait('Save');
     expect(getSentSwipes()).toEqual([]);
 
     await setOnline(services, true);
@@ -232,7 +232,7 @@ describe('cached data that breaks rendering', () => {
   });
 
   test('leaves a way back to the deck', async () => {
-    await pressButton('Back to Quidflip');
+    await pressButtonAndWait('Back to Quidflip');
 
     expect(getTopTitle()).toBe('Item 1');
   });

@@ -13,7 +13,7 @@ import {
   getTopTitle,
   mockDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
 } from '../support/deck';
 import { closeApp, launchApp, renderApp } from '../support/render-app';
 import {
@@ -29,8 +29,8 @@ const OTHER_ACCOUNT = buildSubscriber({
 });
 
 const signOut = async () => {
-  await pressButton('Settings');
-  await pressButton('Sign out');
+  await pressButtonAndWait('Settings');
+  await pressButtonAndWait('Sign out');
 };
 
 beforeEach(mockSignedInRoutes);
@@ -66,7 +66,7 @@ describe('launch', () => {
     await launchApp(services);
     mockApi.onGet('/account').reply(200, buildSubscriber());
 
-    await pressButton('Retry');
+    await pressButtonAndWait('Retry');
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -76,8 +76,8 @@ describe('expired session with queued swipes', () => {
   const expireSession = async () => {
     const { services } = await renderApp({ account: buildSubscriber() });
     mockApi.onPost('/swipes').networkError();
-    await pressButton('Save');
-    await pressButton('Skip');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Skip');
     mockApi.onPost('/swipes').reply(401, buildErrorBody('invalid_session'));
     await advanceTime(5000);
     mockSwipeRoutes();
@@ -118,7 +118,7 @@ describe('expired session with queued swipes', () => {
     mockApi.onGet('/deck').timeout();
 
     await signInAs(OTHER_ACCOUNT);
-    await pressButton('Saved');
+    await pressButtonAndWait('Saved');
 
     expect(
       screen.queryByText(/^Item/, { includeHiddenElements: true }),
@@ -139,7 +139,7 @@ describe('sign-out', () => {
   test('sends queued swipes before revoking the session', async () => {
     await renderApp({ account: buildSubscriber() });
     mockApi.onPost('/swipes').networkError();
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
     await advanceTime(35_000);
     mockSwipeRoutes();
     mockApi.resetHistory();
@@ -154,7 +154,7 @@ describe('sign-out', () => {
 
   test('leaves nothing on the device, even after a throttled cache write', async () => {
     const { services } = await renderApp({ account: buildSubscriber() });
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     await signOut();
     await advanceTime(5000);

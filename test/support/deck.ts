@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import type { DeckResponse } from '../../src/api';
@@ -18,6 +18,7 @@ import {
   type RenderOptions,
   renderScreen,
 } from '.';
+import { pressButton } from './user-actions';
 
 const ANIMATION_DURATION_MS = 300;
 
@@ -74,8 +75,9 @@ export const finishAnimations = async () => {
   await flushUpdates();
 };
 
-export const pressButton = async (name: string | RegExp) => {
-  await userEvent.press(screen.getByRole('button', { name }));
+/** Presses a button and waits for the card animation that it starts. */
+export const pressButtonAndWait = async (name: string | RegExp) => {
+  await pressButton(name);
   await finishAnimations();
 };
 

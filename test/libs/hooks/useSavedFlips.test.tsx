@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Button, Text } from 'react-native';
 
 import type { FlipStatus } from '../../../src/api';
@@ -8,11 +8,11 @@ import {
   buildCard,
   buildListing,
   buildSavedFlip,
-  flushUpdates,
   mockApi,
   renderComponent,
   setOnline,
 } from '../../support';
+import { pressButton } from '../../support/user-actions';
 
 const card = buildCard({
   listing: buildListing({ id: 'listing-2', title: 'Drill' }),
@@ -41,11 +41,6 @@ const renderOffline = async (status?: FlipStatus) => {
     <SavedFlipTitles status={status} />,
   );
   await setOnline(services, false);
-};
-
-const pressButton = async (name: string) => {
-  await userEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 };
 
 beforeEach(() => {

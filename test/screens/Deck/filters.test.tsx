@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildAccount,
@@ -14,9 +14,10 @@ import {
   mockDeck,
   mockFreeDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
   renderDeck,
 } from '../../support/deck';
+import { selectOption } from '../../support/user-actions';
 
 const SEARCH_DECK = buildDeck({
   filters: {
@@ -36,11 +37,11 @@ const renderSearch = (searchReply: [number, object] = [200, SEARCH_DECK]) => {
 };
 
 const applyFilters = async (...optionNames: string[]) => {
-  await pressButton(/^Sort:/);
+  await pressButtonAndWait(/^Sort:/);
   for (const name of optionNames) {
-    await userEvent.press(screen.getByRole('radio', { name }));
+    await selectOption(name);
   }
-  await pressButton('Show flips');
+  await pressButtonAndWait('Show flips');
 };
 
 beforeEach(() => {
@@ -72,7 +73,7 @@ describe('Best nearby', () => {
 
   test('does not undo a swipe made under other filters', async () => {
     await renderDeck();
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
     await applyFilters('£100');
 
@@ -100,7 +101,7 @@ describe('running search', () => {
     await renderSearch();
     await applyFilters('ROI');
 
-    await pressButton('Back to Best nearby');
+    await pressButtonAndWait('Back to Best nearby');
 
     expect(
       screen.getByRole('heading', { name: 'Best nearby' }),

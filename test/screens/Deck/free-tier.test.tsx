@@ -21,7 +21,7 @@ import {
   mockDeck,
   mockFreeDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
   renderFreeDeck,
 } from '../../support/deck';
 
@@ -34,14 +34,14 @@ describe('allowance', () => {
     mockApi.onPost('/swipes').reply(() => new Promise(() => {}));
     await renderFreeDeck();
 
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
     expect(screen.getByText('6 of 10 left today')).toBeOnTheScreen();
   });
 
   test('does not count a swipe twice after a refetch', async () => {
     await renderFreeDeck();
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
     mockFreeDeck(6, { cards: buildCards(7).slice(1) });
 
     await returnToForeground();
@@ -51,11 +51,11 @@ describe('allowance', () => {
 
   test('is neither restored by an undo nor used by the repeated swipe', async () => {
     await renderFreeDeck();
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
-    await pressButton('Undo last swipe');
+    await pressButtonAndWait('Undo last swipe');
     expect(screen.getByText('6 of 10 left today')).toBeOnTheScreen();
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
     expect(screen.getByText('6 of 10 left today')).toBeOnTheScreen();
   });
 
@@ -65,7 +65,7 @@ describe('allowance', () => {
     act(() => updateDeckCard(queryClient, buildCardDetail()));
     await flushUpdates();
     expect(screen.getByText('6 of 10 left today')).toBeOnTheScreen();
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
     expect(screen.getByText('6 of 10 left today')).toBeOnTheScreen();
   });
 });
@@ -75,7 +75,7 @@ describe('daily limit', () => {
     mockFreeDeck(1);
     const { getCurrentRoute } = await renderFreeDeck();
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(getSentSwipes()).toHaveLength(1);
     expect(getCurrentRoute()).toMatchObject({
@@ -87,7 +87,7 @@ describe('daily limit', () => {
   test('the paywall stays closed once dismissed', async () => {
     mockFreeDeck(1);
     const { getCurrentRoute, navigationRef } = await renderFreeDeck();
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     act(() => navigationRef.goBack());
     await flushUpdates();
@@ -119,7 +119,7 @@ describe('daily limit', () => {
       .reply(200, { card: buildCardDetail(), unlockCredits: 0 });
     mockFreeDeck(0, { cards: buildCards(1, { viewed: true }) });
 
-    await pressButton('Use a credit for one more flip');
+    await pressButtonAndWait('Use a credit for one more flip');
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -149,7 +149,7 @@ describe('a save past a limit that another device reached', () => {
     mockApi.onGet('/account').reply(200, buildAccount({ entitlement }));
     mockApi.onPost('/swipes').reply(403, buildErrorBody('daily_limit_reached'));
     mockFreeDeck(0);
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
     return result;
   };
 
@@ -183,7 +183,7 @@ describe('locks', () => {
     async name => {
       const { getCurrentRoute } = await renderFreeDeck();
 
-      await pressButton(name);
+      await pressButtonAndWait(name);
 
       expect(getCurrentRoute()).toMatchObject({
         name: 'Paywall',
@@ -195,7 +195,7 @@ describe('locks', () => {
   test('Unlock without a credit opens the paywall for that listing', async () => {
     const { getCurrentRoute } = await renderFreeDeck();
 
-    await pressButton('Unlock');
+    await pressButtonAndWait('Unlock');
 
     expect(getCurrentRoute()?.params).toEqual({
       reason: 'unlock',
@@ -209,7 +209,7 @@ describe('locks', () => {
       .reply(200, { card: buildCardDetail(), unlockCredits: 0 });
     await renderFreeDeck(1);
 
-    await pressButton('Unlock');
+    await pressButtonAndWait('Unlock');
 
     expect(screen.getByText('−£25.90')).toBeOnTheScreen();
     expect(screen.getByText('Unlocked. 0 credits left.')).toBeOnTheScreen();
@@ -219,8 +219,8 @@ describe('locks', () => {
     mockApi.onPost('/unlocks').timeout();
     await renderFreeDeck(2);
 
-    await pressButton('Unlock');
-    await pressButton('Unlock');
+    await pressButtonAndWait('Unlock');
+    await pressButtonAndWait('Unlock');
 
     const [firstRequest, secondRequest] = getRequestBodies('post', '/unlocks');
     expect(secondRequest).toEqual({

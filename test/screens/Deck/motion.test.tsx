@@ -6,7 +6,7 @@ import {
   dragCard,
   mockDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
   renderDeck,
 } from '../../support/deck';
 
@@ -53,7 +53,7 @@ test.each([
   'undo returns the card from the side of %s',
   async (buttonName, expectedSign) => {
     await renderDeck();
-    await pressButton(buttonName);
+    await pressButtonAndWait(buttonName);
 
     await startAnimation('Undo last swipe');
 

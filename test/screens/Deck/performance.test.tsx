@@ -21,7 +21,7 @@ import {
   getTopTitle,
   mockDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
   renderDeck,
 } from '../../support/deck';
 
@@ -101,7 +101,7 @@ test('prefetches each photo after the mounted cards once', async () => {
   const prefetch = jest.spyOn(Image, 'prefetch');
   await renderDeck();
 
-  await pressButton('Skip');
+  await pressButtonAndWait('Skip');
 
   expect(prefetch.mock.calls.map(([url]) => url)).toEqual(
     [4, 5, 6, 7, 8].map(rank => `https://photos.example/listing-${rank}.jpg`),

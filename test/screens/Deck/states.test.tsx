@@ -18,7 +18,7 @@ import {
   mockDeck,
   mockFreeDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
   renderDeck,
   renderFreeDeck,
   swipeCard,
@@ -70,7 +70,7 @@ describe('exhausted', () => {
     const { getCurrentRoute } = await renderFreeDeck();
     expect(screen.getByText(EXHAUSTED_TITLE)).toBeOnTheScreen();
 
-    await pressButton('See Plus');
+    await pressButtonAndWait('See Plus');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Paywall',
@@ -82,7 +82,7 @@ describe('exhausted', () => {
     mockDeck({ cards: [] });
     await renderDeck();
 
-    await pressButton('Widen the radius');
+    await pressButtonAndWait('Widen the radius');
 
     expect(screen.getByText('Filter and sort')).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('exhausted', () => {
     });
     const { getCurrentRoute } = await renderDeck();
 
-    await pressButton('Try a search');
+    await pressButtonAndWait('Try a search');
 
     expect(getCurrentRoute()?.name).toBe('Searches');
   });
@@ -104,7 +104,7 @@ describe('exhausted', () => {
     await renderDeck();
     mockDeck();
 
-    await pressButton('Check again');
+    await pressButtonAndWait('Check again');
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -152,7 +152,7 @@ describe('failed request', () => {
     expect(getTopTitle()).toBe('Item 1');
 
     mockDeck();
-    await pressButton('Retry');
+    await pressButtonAndWait('Retry');
 
     expect(screen.queryByText(/prices may be stale/)).toBeNull();
   });
@@ -170,7 +170,7 @@ describe('failed request', () => {
     await renderDeck();
     mockDeck();
 
-    await pressButton('Retry');
+    await pressButtonAndWait('Retry');
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -201,7 +201,7 @@ describe('outside the UK', () => {
   test('offers postcode entry', async () => {
     const { getCurrentRoute } = await renderAbroad();
 
-    await pressButton('Enter a UK postcode');
+    await pressButtonAndWait('Enter a UK postcode');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Location',

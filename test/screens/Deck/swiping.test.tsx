@@ -17,7 +17,7 @@ import {
   getTopTitle,
   mockDeck,
   mockSwipeRoutes,
-  pressButton,
+  pressButtonAndWait,
   renderDeck,
   swipeCard,
 } from '../../support/deck';
@@ -48,7 +48,7 @@ describe('card', () => {
   test('opens Card detail when pressed', async () => {
     const { getCurrentRoute } = await renderDeck();
 
-    await pressButton(/^Item 1/);
+    await pressButtonAndWait(/^Item 1/);
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'CardDetail',
@@ -157,7 +157,7 @@ describe('buttons', () => {
   test('Save names the valuation on screen and sends no figures', async () => {
     await renderDeck();
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(getSentSwipes()).toEqual([
       {
@@ -172,7 +172,7 @@ describe('buttons', () => {
   test('Skip swipes left', async () => {
     await renderDeck();
 
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
     expect(getSentSwipes()).toMatchObject([{ direction: 'left' }]);
   });
@@ -183,7 +183,7 @@ describe('buttons', () => {
   ])('%s gives the %s haptic', async (name, feedback) => {
     const { services } = await renderDeck();
 
-    await pressButton(name);
+    await pressButtonAndWait(name);
 
     expect(services.haptics.triggerFeedback.mock.calls).toEqual([[feedback]]);
   });
@@ -200,9 +200,9 @@ describe('undo', () => {
 
   test('returns the card and deletes its swipe', async () => {
     await renderDeck();
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
-    await pressButton('Undo last swipe');
+    await pressButtonAndWait('Undo last swipe');
 
     expect(getTopTitle()).toBe('Item 1');
     expect(mockApi.history.delete).toMatchObject([
@@ -212,33 +212,33 @@ describe('undo', () => {
 
   test('reverses several swipes, newest first', async () => {
     await renderDeck();
-    await pressButton('Save');
-    await pressButton('Skip');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Skip');
 
-    await pressButton('Undo last swipe');
+    await pressButtonAndWait('Undo last swipe');
     expect(getTopTitle()).toBe('Item 2');
-    await pressButton('Undo last swipe');
+    await pressButtonAndWait('Undo last swipe');
     expect(getTopTitle()).toBe('Item 1');
   });
 
   test('works from the exhausted state', async () => {
     mockDeck({ cards: buildCards(1) });
     await renderDeck();
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
-    await pressButton('Undo last swipe');
+    await pressButtonAndWait('Undo last swipe');
 
     expect(getTopTitle()).toBe('Item 1');
   });
 
   test('returns a card that a refetch has dropped, without waiting for another', async () => {
     await renderDeck();
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
     mockDeck({ cards: buildCards(5).slice(1) });
     await returnToForeground();
     mockApi.onGet('/deck').timeout();
 
-    await pressButton('Undo last swipe');
+    await pressButtonAndWait('Undo last swipe');
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -252,14 +252,14 @@ describe('refetch', () => {
     await returnToForeground();
 
     expect(getTopTitle()).toBe('Item 1');
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
     expect(getTopTitle()).toBe('Item 5');
   });
 
   test('does not return a card whose swipe is queued', async () => {
     mockApi.onPost('/swipes').networkError();
     await renderDeck();
-    await pressButton('Skip');
+    await pressButtonAndWait('Skip');
 
     await returnToForeground();
 
@@ -275,8 +275,8 @@ describe('failed swipe', () => {
       .onPost('/swipes')
       .reply(503, buildErrorBody('database_unavailable'));
     await renderDeck();
-    await pressButton('Save');
-    await pressButton('Skip');
+    await pressButtonAndWait('Save');
+    await pressButtonAndWait('Skip');
     expect(screen.getByText('2 swipes waiting to sync')).toBeOnTheScreen();
 
     mockSwipeRoutes();
@@ -289,7 +289,7 @@ describe('failed swipe', () => {
     mockApi.onPost('/swipes').reply(404, buildErrorBody('not_found'));
     await renderDeck();
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(
       screen.getByText("Couldn't save “Item 1”. It's no longer available."),
@@ -331,7 +331,7 @@ describe('screen reader', () => {
   test('announces the result and the next card', async () => {
     await renderDeck();
 
-    await pressButton('Save');
+    await pressButtonAndWait('Save');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringMatching(/^Saved\. Next: Item 2\./),
