@@ -25,6 +25,7 @@ from quidflip.marketplace.importing.service import (
     import_sale_file,
 )
 from quidflip.marketplace.reindexing import rebuild_title_keys
+from quidflip.suggestions.service import rebuild_product_names
 from quidflip.valuation.export import read_exported_valuations
 from quidflip.valuation.service import (
     count_pending_listings,
@@ -80,6 +81,7 @@ def reindex_titles() -> None:
     with open_session() as session:
         with show_progress_bar("Reindexing titles") as progress_bar:
             rebuild_title_keys(session, progress_bar.report_progress)
+            rebuild_product_names(session)
         value_listings_with_progress(session)
 
 

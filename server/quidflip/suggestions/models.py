@@ -1,7 +1,7 @@
 from datetime import date
 
-from sqlalchemy import Index, text
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy import Index, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Column, Field, SQLModel
 
 # Most names belong to a single oddly worded sale, so the indexes leave them out.
@@ -15,15 +15,16 @@ class ProductName(SQLModel, table=True):
     __table_args__ = (
         Index("ix_product_name_sale_count", "sale_count", postgresql_where=HAS_ENOUGH_SALES),
         Index(
-            "ix_product_name_words",
-            "words",
+            "ix_product_name_word_prefixes",
+            "word_prefixes",
             postgresql_using="gin",
             postgresql_where=HAS_ENOUGH_SALES,
         ),
     )
 
+    # Equal for spellings of one name, such as "iPhone 13" and "Apple iPhone 13".
     key: str = Field(primary_key=True)
     name: str
-    words: str = Field(sa_column=Column(TSVECTOR, nullable=False))
+    word_prefixes: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
     sale_count: int
     last_sold_at: date

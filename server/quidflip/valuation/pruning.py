@@ -9,6 +9,7 @@ from sqlmodel import Session, col, delete, select
 from quidflip.clock import get_london_date
 from quidflip.flips.models import SavedFlip, Unlock
 from quidflip.marketplace.models import Listing, Sale
+from quidflip.suggestions.service import prune_product_names
 from quidflip.valuation.comparable_finder import SALE_WINDOW_DAYS
 from quidflip.valuation.models import ComparableSet, DeckEntry, Valuation
 
@@ -24,6 +25,7 @@ def prune_expired_rows(session: Session, now: datetime) -> None:
     _prune_valuations(session, now)
     window_start = get_london_date(now) - timedelta(days=SALE_WINDOW_DAYS)
     session.exec(delete(Sale).where(col(Sale.sold_at) < window_start))
+    prune_product_names(session, window_start)
 
 
 def _prune_deck_entries(session: Session, now: datetime) -> None:

@@ -1,8 +1,15 @@
 from datetime import timedelta
 
 import pytest
+from sqlmodel import select, update
 
-from quidflip.suggestions.service import find_suggestions
+from quidflip.suggestions.models import ProductName
+from quidflip.suggestions.service import (
+    BEST_SELLER_COUNT,
+    find_suggestions,
+    prune_product_names,
+    rebuild_product_names,
+)
 from tests.factories.marketplace import create_sales
 from tests.fakes.clock import START_TIME
 
@@ -32,6 +39,13 @@ def test_alias_finds_the_product(session):
     create_sales(session, "PS5 Digital")
 
     assert list_suggestions(session, "playstation 5") == ["ps5 digital"]
+
+
+def test_spellings_of_one_product_make_one_suggestion(session):
+    create_sales(session, "Apple iPhone 12 64GB")
+    create_sales(session, "iPhone 12 64GB")
+
+    assert len(list_suggestions(session, "iphone")) == 1
 
 
 def test_at_most_eight_names_are_suggested(session):
@@ -66,3 +80,35 @@ def test_symbols_match_nothing(session, query):
     create_sales(session, "Dyson V8")
 
     assert list_suggestions(session, query) == []
+
+
+def test_name_outside_the_best_sellers_is_found(session):
+    session.add_all(
+        ProductName(
+            key=str(index), name="Other", word_prefixes=[], sale_count=99, last_sold_at=WINDOW_START
+        )
+        for index in range(BEST_SELLER_COUNT)
+    )
+    create_sales(session, "Dyson V8")
+
+    assert list_suggestions(session, "dyson") == ["dyson v8"]
+
+
+def test_rebuild_replaces_outdated_names(session):
+    create_sales(session, "Dyson V8")
+    session.exec(update(ProductName).values(name="Outdated"))
+
+    rebuild_product_names(session)
+
+    assert session.exec(select(ProductName.name, ProductName.sale_count)).all() == [
+        ("Dyson V8", 20)
+    ]
+
+
+def test_pruning_deletes_only_names_without_recent_sales(session):
+    create_sales(session, "Dyson V6", now=START_TIME - timedelta(days=90))
+    create_sales(session, "Dyson V8")
+
+    prune_product_names(session, WINDOW_START)
+
+    assert session.exec(select(ProductName.name)).all() == ["Dyson V8"]
