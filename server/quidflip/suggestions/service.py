@@ -7,7 +7,7 @@ from datetime import date
 from itertools import accumulate
 
 from sqlalchemy import ColumnElement, FromClause, bindparam
-from sqlmodel import Session, delete, func, select
+from sqlmodel import Session, col, delete, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from quidflip.bulk import build_bulk_insert
