@@ -53,7 +53,8 @@ class ProductSales:
 class CandidateSales:
     def __init__(self, sales: Iterable[ParsedSale]) -> None:
         self._sales_by_product: dict[Product, list[ParsedSale]] = defaultdict(list)
-        for sale in sorted(sales, key=lambda sale: sale.comparable.id):
+        self.sales = sorted(sales, key=lambda sale: sale.comparable.id)
+        for sale in self.sales:
             self._sales_by_product[sale.title.product].append(sale)
         self.name_words = frozenset(
             word for product in self._sales_by_product for word in product.words

@@ -69,7 +69,7 @@ def _infer_from_model(terms: Terms, brand: Term) -> tuple[str, ...]:
         return ()
     for name in brand.categories:
         category = CATEGORIES[name]
-        pattern = category.brand_models.get(brand.text)
+        pattern = category.brand_models.get(brand.brand or "")
         if model.dimension in category.model_details or (pattern and pattern.fullmatch(model.text)):
             return (name,)
     return ()
@@ -79,7 +79,7 @@ def _infer_from_brand(brand: Term) -> tuple[str, ...]:
     if len(brand.categories) == 1:
         return brand.categories
     main_categories = (
-        name for name in brand.categories if brand.text in CATEGORIES[name].main_brands
+        name for name in brand.categories if brand.brand in CATEGORIES[name].main_brands
     )
     return (next(main_categories, UNKNOWN_CATEGORY), *brand.categories)
 

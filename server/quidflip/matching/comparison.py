@@ -7,7 +7,7 @@ from quidflip.matching.offers import OfferKind
 from quidflip.matching.product_identity import Product
 from quidflip.matching.vocabulary_files import UNKNOWN_CATEGORY
 
-MIN_SHARED_WORD_RATIO = 2 / 3
+MIN_SHARED_WORD_RATIO = 0.75
 MIN_FULL_NAME_WORD_COUNT = 2
 
 

@@ -15,6 +15,7 @@ Details = Mapping[str, frozenset[str]]
 MAX_MEMORY_GB = 64
 MIN_STORAGE_TO_MEMORY_RATIO = 8
 
+_CODE_SUFFIX_PATTERN = re.compile(r"[a-z]+\d{3,}([a-z].*)")
 _UNITLESS_CAPACITIES = frozenset({"32", "64", "128", "256", "512"})
 _OPTION_DIMENSIONS = {
     (name, get_entry_text(value)): [
@@ -36,12 +37,17 @@ def is_option(term: Term, category_name: str) -> bool:
     return is_screen_size or (category_name, term.text) in _OPTION_DIMENSIONS
 
 
+def parse_capacity_gb(text: str) -> float:
+    return float(text[:-2]) * (1000 if text.endswith("tb") else 1)
+
+
 def read_details(offer: Offer, model: Term | None) -> dict[str, set[str]]:
     values = _read_values(offer.subject, offer, model)
     for dimension, extra_values in _read_values(_drop_objects(offer), offer, model).items():
         values.setdefault(dimension, extra_values)
     if "capacity" in values:
         values["memory"], values["capacity"] = _split_capacities(values["capacity"], offer)
+    values["size"] = _band_sizes(values.get("size", set()), offer.category.max_junior_size)
     if offer.category.kit_words and not offer.noun:
         values.update(_read_kit(offer, model, values))
     return values
@@ -86,15 +92,21 @@ def _read_values(terms: Terms, offer: Offer, model: Term | None) -> dict[str, se
 
 def _split_capacities(capacities: set[str], offer: Offer) -> tuple[set[str], set[str]]:
     """Return the memory sizes and the storage sizes among capacities."""
-    sizes_gb = {
-        text: float(text[:-2]) * (1000 if text.endswith("tb") else 1) for text in capacities
-    }
+    sizes_gb = {text: parse_capacity_gb(text) for text in capacities}
     if offer.category.has_components:
         max_memory_gb = float(MAX_MEMORY_GB)
     else:
         max_memory_gb = min(16, max(sizes_gb.values()) / MIN_STORAGE_TO_MEMORY_RATIO)
     memory_sizes = {text for text, size_gb in sizes_gb.items() if size_gb <= max_memory_gb}
     return memory_sizes, capacities - memory_sizes
+
+
+def _band_sizes(sizes: set[str], max_junior_size: float | None) -> set[str]:
+    """Return whether a shoe size is a junior's. Prices differ little within each band."""
+    if max_junior_size is None or not sizes:
+        return set()
+    largest_size = max(float(text.removeprefix("size:")) for text in sizes)
+    return {"junior" if largest_size <= max_junior_size else "adult"}
 
 
 def _read_kit(offer: Offer, model: Term | None, values: dict[str, set[str]]) -> dict[str, set[str]]:
@@ -114,5 +126,10 @@ def _read_kit(offer: Offer, model: Term | None, values: dict[str, set[str]]) -> 
         return {"configuration": {"kit"}, "kit": {contents} - {""}} | {
             dimension: set() for dimension in category.kit_details
         }
-    suffix = re.sub(r".*\d", "", model.text) if model else ""
-    return {"configuration": {"body"}} if lacks_kit or suffix in category.body_suffixes else {}
+    suffix = (
+        _CODE_SUFFIX_PATTERN.fullmatch(model.text) if model and category.body_suffixes else None
+    )
+    if lacks_kit or (suffix and suffix[1] in category.body_suffixes):
+        return {"configuration": {"body"}}
+    is_kit_code = suffix and len(suffix[1]) > 1 and "configuration" not in values
+    return {"configuration": {"kit"}} if is_kit_code else {}

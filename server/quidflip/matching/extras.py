@@ -47,6 +47,8 @@ def _describes_product(offer: Offer, index: int) -> bool:
     if offer.is_own_noun(get_term(terms, index + 1)):
         follows_model = any(earlier.role in _IDENTITY_ROLES for earlier in terms[:index])
         return not follows_model or term.role is Role.NOUN or terms[index - 1].role is Role.MEASURE
+    if is_component(term) and any(map(offer.is_own_noun, terms[index:])):
+        return True
     # "Amp" is a name in "GTX 1080 Amp 8GB", where the description of the product goes on.
     is_possible_name = term.role is Role.NOUN and not (
         is_component(term) or category.software_category

@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator
+from dataclasses import replace
 
 from quidflip.matching.terms import Role, Term
 from quidflip.matching.vocabulary_files import CATEGORIES, DETAILS, ROLE_ENTRIES, get_entry_text
@@ -64,7 +65,11 @@ def _build_lexicon() -> dict[str, Term]:
         new_term = Term(text, role, label, tuple(category_names.get(text, ())), brand)
         term = lexicon.setdefault(build_phrase_key(label), new_term)
         for synonym in synonyms:
-            lexicon.setdefault(build_phrase_key(synonym), term)
+            # A synonym with a capital is a sub-brand, which keeps its own name.
+            sub_brand = replace(term, text=synonym.lower(), label=synonym)
+            lexicon.setdefault(
+                build_phrase_key(synonym), sub_brand if synonym[0].isupper() else term
+            )
     return lexicon
 
 

@@ -59,11 +59,11 @@ class Matcher:
     def suggest_words(self, title: str) -> tuple[str, ...]:
         """Return words to add to a title that has no match."""
         listing = parse_title(title)
-        product_sales = self._find_product_sales(listing)
-        return suggest_words(title, product_sales.sales + product_sales.more_specific_sales)
+        candidates = self._load_candidates(list_candidate_tokens(listing.product))
+        return suggest_words(listing, candidates.sales)
 
     def _find_product_sales(self, listing: ParsedTitle) -> ProductSales:
         candidates = self._load_candidates(list_candidate_tokens(listing.product))
         return self._select_product(
-            candidates, listing.product, listing.mentions & candidates.name_words
+            candidates, listing.product, candidates.name_words.intersection(listing.mentions)
         )

@@ -13,7 +13,7 @@ from quidflip.matching.terms import (
     get_term,
 )
 
-_SPECIFIC_CODE_PATTERN = re.compile(r"\d{4,}|(?=.*[a-z-])(?:.*\d{3}.*|.{5,})")
+_SPECIFIC_CODE_PATTERN = re.compile(r"\d{4,}|(?=.*[a-z-])(?:.*\d{3}.*|[a-z]+0\d|.{5,})")
 _ROLES_WITHIN_LINE_NAME = WORD_ROLES | {
     Role.STOP,
     Role.GENERATION,

@@ -1,5 +1,6 @@
 """Finds the terms that make up a product's name: its model, variants and name words."""
 
+import re
 from dataclasses import dataclass
 
 from quidflip.matching.category_inference import is_component
@@ -17,6 +18,7 @@ from quidflip.matching.terms import (
     Terms,
     get_term,
 )
+from quidflip.matching.word_classes import classify_word
 
 MAX_PREFIX_WORD_COUNT = 3
 
@@ -32,6 +34,7 @@ class Name:
     words: Terms = ()
     variants: Terms = ()
     edition: Terms = ()
+    range_words: Terms = ()  # The word before a long number, which titles may omit.
     submodel: Terms = ()  # A second code that continues the model.
     codes: Terms = ()  # Part numbers and style codes, which most titles omit.
 
@@ -45,20 +48,31 @@ def read_name(offer: Offer) -> Name:
     index = find_model_index(terms, offer)
     if index is None:
         return _read_name_without_model(terms, offer)
+    model, next_term = terms[index], get_term(terms, index + 1)
     prefix, suffix = _read_prefix(terms, index, offer), _take_run(terms[index + 1 :])
     variants = _select_variants(prefix + suffix, offer)
-    edition = tuple(
+    models = _read_models(terms, index)
+    suffix_words = tuple(
         term for term in suffix if term.role in (Role.WORD, Role.VARIANT) and term not in variants
     )
-    is_code_anywhere = offer.has_own_line or offer.category.is_colour_significant
-    codes = _select_codes(terms) if is_code_anywhere else ()
+    edition = () if _is_complete_name(model, offer) else suffix_words[:1]
+    has_part_numbers = offer.has_own_line or offer.category.is_colour_significant
+    has_submodel = next_term.role is Role.CODE and len(models) == 1 and not has_part_numbers
+    has_range = model.role is Role.NUMBER and not (
+        prefix or offer.category.is_component or offer.category.model_pattern or has_part_numbers
+    )
     return Name(
-        models=_read_models(terms, index),
+        models=models,
         words=tuple(term for term in prefix if term.role in WORD_ROLES and term not in variants),
         variants=variants,
-        edition=() if _is_complete_name(terms[index], offer) else edition[:1],
-        submodel=() if is_code_anywhere else _select_codes(terms[index + 1 : index + 2]),
-        codes=tuple(code for code in codes if code is not terms[index]),
+        edition=edition or _read_trailing_word(terms, offer),
+        range_words=tuple(
+            term for term in terms[:index][-1:] if has_range and term.role is Role.WORD
+        ),
+        submodel=(next_term,) if has_submodel and next_term is not model else (),
+        codes=tuple(
+            code for code in _select_codes(terms) if has_part_numbers and code is not model
+        ),
     )
 
 
@@ -85,6 +99,11 @@ def _take_run(terms: Terms) -> Terms:
 def _read_models(terms: Terms, index: int) -> Terms:
     """Return the model at index with the generation that follows it, as in "5D Mark III"."""
     model, later_terms = terms[index], terms[index + 1 :]
+    version = re.fullmatch(
+        r"(?:series |version |v)([2-9])(?: .*)?", " ".join(term.text for term in later_terms[:2])
+    )
+    if version:
+        return model, classify_word(f"gen:{version[1]}")
     if model.role is not Role.MEASURE:
         later_terms = _take_run(
             later_terms[1:] if get_term(later_terms, 0) is SEPARATOR else later_terms
@@ -102,7 +121,7 @@ def _read_prefix(terms: Terms, index: int, offer: Offer) -> Terms:
         return (
             () if has_maker else tuple(term for term in terms[:index] if term.role is Role.WORD)[:1]
         )
-    if category.is_colour_significant and offer.has_own_line:
+    if category.is_colour_significant and (offer.has_own_line or model.role is Role.CODE):
         return ()
     if model.role is Role.GENERATION or get_term(terms, index - 1).role is Role.NOUN:
         earlier_name = _read_name_without_model(terms[:index], offer)
@@ -136,12 +155,26 @@ def _is_complete_name(model: Term | None, offer: Offer) -> bool:
     )
 
 
+def _read_trailing_word(terms: Terms, offer: Offer) -> Terms:
+    """Return an unknown word that ends the subject after its noun, as in "chainsaw sprocket"."""
+    is_trailing = get_term(terms, len(terms) - 1).role is Role.WORD and offer.is_own_noun(
+        get_term(terms, len(terms) - 2)
+    )
+    return (
+        terms[-1:]
+        if is_trailing and len(terms[-1].text) > 3 and not offer.category.is_colour_significant
+        else ()
+    )
+
+
 def _read_name_without_model(terms: Terms, offer: Offer) -> Name:
     has_own_line = offer.has_own_line
     phrase = _take_first_phrase(terms)
     variants = _select_variants(phrase, offer)
     if has_own_line and _is_complete_name(None, offer):
-        return Name(variants=variants, codes=_select_codes(terms))
+        return Name(
+            variants=variants, edition=_read_trailing_word(terms, offer), codes=_select_codes(terms)
+        )
     is_distinctive = any(term.role in (Role.WORD, Role.LINE) for term in phrase)
     words = tuple(
         term
@@ -150,7 +183,12 @@ def _read_name_without_model(terms: Terms, offer: Offer) -> Name:
         and term not in variants
         and not (is_distinctive and _is_description(phrase, index))
     )
-    return Name(words=words, variants=variants, codes=_select_codes(terms))
+    return Name(
+        words=words,
+        variants=variants,
+        edition=_read_trailing_word(terms, offer),
+        codes=_select_codes(terms),
+    )
 
 
 def _take_first_phrase(terms: Terms) -> Terms:

@@ -3,6 +3,7 @@
 import re
 from itertools import pairwise
 
+from quidflip.matching.model_codes import is_specific_code
 from quidflip.matching.offers import Offer, OfferKind
 from quidflip.matching.terms import (
     MAKER_ROLES,
@@ -39,10 +40,11 @@ def classify_kind(offer: Offer, model: Term | None) -> OfferKind:
 def _has_several_items(offer: Offer, model: Term | None) -> bool:
     return (
         any(term.role is Role.LOT for term in offer.subject)
-        or any(term.text == "job lot" for term in offer.extras)
+        or any(term.text in ("job lot", "multipack") for term in offer.extras)
         or _has_leading_count(offer.subject, model)
         or _has_trailing_count(offer.subject, model)
         or _has_counted_line(offer.subject, model)
+        or _has_second_code(offer)
         or _has_second_product(offer)
         or (model is not None and _has_second_model(offer, model))
     )
@@ -80,6 +82,18 @@ def _has_counted_line(terms: Terms, model: Term | None) -> bool:
         and count.role is not Role.GENERATION
         for count, term in pairwise(terms)
     )
+
+
+def _has_second_code(offer: Offer) -> bool:
+    """Return whether "and" adds the code of more than an accessory, as in "DHP482 and DTD152"."""
+    connector, code = get_term(offer.extras, 0), get_term(offer.extras, 1)
+    if (
+        connector.role is not Role.AND
+        or code.role is not Role.CODE
+        or not is_specific_code(code.text)
+    ):
+        return False
+    return all(term.role not in (Role.ACCESSORY, Role.FITTED_PART) for term in offer.extras[2:5])
 
 
 def _has_second_product(offer: Offer) -> bool:

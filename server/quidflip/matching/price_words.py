@@ -7,6 +7,8 @@ from quidflip.matching.prices import MIN_SALE_COUNT, calculate_median_log_price
 from quidflip.matching.sales import ParsedSale
 
 MIN_LOG_PRICE_EFFECT = math.log(1.15)
+# A word that lowers the price further than this names other goods, not a worse condition.
+MIN_LOG_CONDITION_EFFECT = -math.log(1.7)
 MIN_T_STATISTIC = 2.0
 # Prices are clipped to this distance from the median, so that one sale cannot make an effect.
 MAX_LOG_PRICE_OFFSET = math.log(2)
@@ -35,7 +37,7 @@ class PriceWords:
         ):
             if word in wording:
                 narrowed_sales = kept_sales & self._sales_by_word[word]
-            elif effects[word] > 0:
+            elif not MIN_LOG_CONDITION_EFFECT < effects[word] < 0:
                 narrowed_sales = kept_sales - self._sales_by_word[word]
             else:
                 continue
@@ -46,7 +48,7 @@ class PriceWords:
 
 def _calculate_min_group_size(sale_count: int) -> int:
     """Among many sales, some rare word always differs in price by chance."""
-    return max(MIN_SALE_COUNT, math.isqrt(sale_count))
+    return max(MIN_SALE_COUNT, math.isqrt(sale_count) // 2)
 
 
 def _measure_effects(

@@ -44,12 +44,17 @@ class Product(NamedTuple):
 def build_product(offer: Offer, name: Name, details: Details) -> Product:
     makers = select_makers(offer)
     nouns = [offer.noun] if offer.noun else filter(offer.is_own_noun, offer.subject)
+    qualifiers = [
+        term
+        for term in offer.subject
+        if term.role is Role.QUALIFIER and term.text not in offer.category.feature_texts
+    ]
     dimensions = offer.category.identifying_details & details.keys()
     return Product(
         categories=offer.categories,
         lines=frozenset(term.text for term in makers if term.role is Role.LINE),
         models=_list_models(offer, name),
-        variants=frozenset(term.text for term in name.variants),
+        variants=frozenset(term.text for term in (*name.variants, *qualifiers)),
         words=tuple(dict.fromkeys(term.text for term in name.words)),
         identifiers=frozenset(value for dimension in dimensions for value in details[dimension]),
         brands=frozenset(term.brand for term in makers if term.brand),
@@ -72,7 +77,7 @@ def select_makers(offer: Offer) -> list[Term]:
 def _list_models(offer: Offer, name: Name) -> tuple[str, ...]:
     # A first generation is sold without a number until there is a second.
     texts = [term.text for term in name.models if (term.role, term.text) != (Role.GENERATION, "1")]
-    if offer.category.body_suffixes:
-        # The letters after a tool's number give the contents of its kit.
+    if offer.category.is_code_suffix_ignored:
+        # The letters after the number give a region, a colour or the contents of a kit.
         texts = [re.sub(r"^([a-z]+\d{3,})[a-z].*", r"\1", text) for text in texts]
     return tuple(dict.fromkeys(texts))

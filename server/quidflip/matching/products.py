@@ -67,7 +67,12 @@ def build_product_name(title: str) -> str | None:
     """Return the readable name of the whole item that title offers, or None when it has none."""
     parsed_title = parse_title(title)
     is_item = parsed_title.product.kind is OfferKind.ITEM
-    return parsed_title.display_name if is_item and names_product(parsed_title) else None
+    has_choice = len(parsed_title.details.get("capacity", ())) > 1
+    return (
+        parsed_title.display_name
+        if is_item and not has_choice and names_product(parsed_title)
+        else None
+    )
 
 
 def build_product_key(title: str) -> str:
@@ -79,7 +84,7 @@ def build_product_key(title: str) -> str:
         *(field if isinstance(field, tuple) else sorted(field) for field in product[:-1]),
         [f"{name}={','.join(sorted(values))}" for name, values in parsed_title.details.items()],
         [product.kind, *sorted(parsed_title.conditions), parsed_title.display_name],
-        sorted(parsed_title.mentions),
-        sorted(parsed_title.wording - parsed_title.mentions),
+        parsed_title.mentions,
+        sorted(parsed_title.wording.difference(parsed_title.mentions)),
     )
     return "|".join(" ".join(field) for field in fields)

@@ -21,6 +21,8 @@ _ZOOM_START = "10|11|12|14|16|17|18|24|28|55|70|75|100"
 
 # Patterns are tried in order at the start of each word. A template gives the normalised words.
 _NUMBER_REWRITES = (
+    (rf"\d+ ?% batt(?:ery)?{_END}|\d\d?,\d{_END}(?!,)", IGNORED_WORD),
+    (rf"(\d{{1,3}})/([1-3]\d\d){_END}(?! ?gb|/)", "{0}-{1}"),
     (rf"(\d\d?) ?(?:st|nd|rd|th)(?:[ -]?gen(?:eration)?)?{_END}", "gen:{0}"),
     (rf"(\d{{6}})[ -](\d{{3}}){_END}", "{0}-{1}"),
     (r"(\d{1,3})(?: ?mm)? ?- ?(\d{2,3}) ?mm(?<! - \d\dmm)", "{0}-{1}mm"),
@@ -37,19 +39,28 @@ _NUMBER_REWRITES = (
     (rf"{_NUMBER}[ -]?(?:%|(?:{'|'.join(DETAILS.ignored_units)})s?{_END})", IGNORED_WORD),
     (rf"(?:\d{{8,}}|\d{{3,4}} ?x ?\d{{3,4}}p?|(?:720|1080|1440|2160)p){_END}", IGNORED_WORD),
     (rf"(?!\d{{4}} ?[a-z]{_END})({_NUMBER})[ -]?({'|'.join(UNITS)}){_END}", "{0}{1}"),
+    (rf"([2-9]\d)-([01]\d){_END}", "{0}-{1}"),
     (rf"(\d\d?) ?x(?:{_END}|(?=\d(?:\.\d)? ?ah|[a-z]{{4}}))", "{0}x"),
 )
 _OTHER_REWRITES = (
     (rf"[£$€] ?{_NUMBER}(?:,\d{{3}})?", IGNORED_WORD),
     (rf"win(?:dows)? ?(?:7|8\.1|8|10|11|xp)(?: ?(?:pro|professional|home))?{_END}", IGNORED_WORD),
-    (rf"(?:(?:size|sz)[ .:]*)?\d(?:\.5)?y{_END}", "youth"),
-    (rf"(?:(?:size|sz)s?[ .:(-]*(?:uk|us|eu)?|uk|eu) ?(\d\d?(?:\.5)?){_END}", "size:{0}"),
+    (rf"(?:(?:size|sz)[ .:]*)?\d(?:\.5)?y{_END}(?!-1)", "youth"),
+    (
+        rf"(?:(?:size|sz)s?[ .:(-]*(?:uk|us|eu)?|uk|eu) ?(?:[\d.]+y? ?- ?)?(\d\d?(?:\.5)?){_END}",
+        "size:{0}",
+    ),
     (rf"(?:mk|mark|gen|generation)[ .]?(\d\d?|i{{1,3}}|iv|vi{{0,2}}){_END}(?!\.\d)", "gen:{0}"),
     (rf"(ii|iii|iv|vi|vii|viii|ix|xi|xii|xiii|xiv|xv|xvi){_END}", "gen:{0}"),
     (rf"([a-z]{{0,2}}\d+[a-z]?)(?:mk)?(?<!i)(ii|iii|iv){_END}", "{0} gen:{1}"),
     (rf"([a-z]{{2}}\d{{4}})[ -](\d{{3}}){_END}", "{0}-{1}"),
     (r"(?:f ?/? ?|1:)(\d\.\d)(?: ?- ?\d\.\d)?", "f/{0}"),
     (r"f(?:/|(?<=mm f))(\d\d?)(?: ?- ?\d\.\d)?", "f/{0}"),
+    (rf"([a-z]*\d+[a-z]?)mk(\d){_END}", "{0} gen:{1}"),
+    (rf"([a-z]{{3}}) ?(12|18|36) ?v[ -]?(\d{{2,3}}){_END}(?! ?[a-z]{{2}}\b)", "{0}{1}v{2}"),
+    (rf"(?:psa|bgs|cgc) ?(\d\d?(?:\.5)?){_END}", "graded grade:{0}"),
+    (r"batt(?:ery)?[ :-]*\d+ ?%", IGNORED_WORD),
+    (rf"mens? ?(?:&|and|/)? ?(?:gs|youth|boys|kids){_END}", "mens"),
     (r"w/o(?:ut)?\b", "without"),
     (r"(?<=[a-z0-9])\+(?![a-z0-9])", "plus"),
     (r"\+", "+"),

@@ -12,7 +12,7 @@ from quidflip.matching.prices import MIN_SALE_COUNT, calculate_quartiles, remove
 from quidflip.matching.product_identity import Product
 from quidflip.matching.results import ExclusionReason, Match, NoMatch, NoMatchReason
 from quidflip.matching.sales import ParsedSale
-from quidflip.matching.similarity import list_description
+from quidflip.matching.similarity import Description, list_description
 from quidflip.matching.terms import Role
 from quidflip.matching.titles import ParsedTitle
 from quidflip.matching.versions import select_condition, select_version
@@ -27,7 +27,7 @@ class Version(NamedTuple):
     """What a listing says about its item beyond the product's name."""
 
     details: tuple[tuple[str, frozenset[str]], ...]
-    description: frozenset[str] | None  # None where the description does not set the price.
+    description: Description | None  # None where the description does not set the price.
     is_new: bool
 
     @classmethod
@@ -59,7 +59,7 @@ class Selection:
 def select_version_sales(product_sales: ProductSales, version: Version) -> Selection:
     details = dict(version.details)
     selection = Selection(product_sales.sales, product_sales.exclusion_counts)
-    if version.description is not None:
+    if version.description is not None and selection.sales:
         codes = details.get("code", frozenset())
         sales = product_sales.description_index.select_similar(version.description, codes)
         selection = selection.keep_sales(sales, ExclusionReason.OTHER_VARIANT)

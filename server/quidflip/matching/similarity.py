@@ -8,67 +8,78 @@ from quidflip.matching.prices import MIN_SALE_COUNT
 from quidflip.matching.sales import ParsedSale
 from quidflip.matching.titles import ParsedTitle
 
-MIN_SIMILARITY = 0.3
+MIN_SIMILARITY = 0.25
 # A sale must also be this similar relative to the REFERENCE_RANK-th most similar sale.
-MIN_RELATIVE_SIMILARITY = 0.7
+MIN_RELATIVE_SIMILARITY = 0.6
 REFERENCE_RANK = 5
 # A word that hardly any sale has is more often noise than a name.
-UNSUPPORTED_WORD_WEIGHT = 0.2
+UNSUPPORTED_WORD_WEIGHT = 0.5
+# Sellers append the names of other colourways to be found in searches.
+POSITION_DECAY = 0.85
+
+Description = tuple[str, ...]
+Vector = dict[str, float]
 
 
-def list_description(title: ParsedTitle) -> frozenset[str]:
+def list_description(title: ParsedTitle) -> Description:
     """Return the words about the subject that are not part of its name."""
     product = title.product
-    words = title.mentions.difference(
-        product.brands, product.models, product.words, product.variants, product.nouns
+    name = {*product.brands, *product.models, *product.words, *product.variants, *product.nouns}
+    return tuple(
+        word
+        for word in title.mentions
+        if word not in name
+        and word not in product.category.feature_texts
+        and not word.replace(".", "").isdigit()
     )
-    return frozenset(word for word in words if not word.replace(".", "").isdigit())
 
 
 class DescriptionIndex:
-    """Cosine similarity between descriptions, in which rare words count most."""
+    """Cosine similarity between descriptions, in which rare and early words count most."""
 
     def __init__(self, sales: list[ParsedSale]) -> None:
         self._sale_count = len(sales)
-        self._sales_by_description: dict[frozenset[str], list[ParsedSale]] = defaultdict(list)
+        self._sales_by_description: dict[Description, list[ParsedSale]] = defaultdict(list)
         self._frequencies: Counter[str] = Counter()
         for sale in sales:
             description = list_description(sale.title)
             self._sales_by_description[description].append(sale)
             self._frequencies.update(description)
-        self._norms = {
-            words: math.sqrt(self._sum_weights(words)) for words in self._sales_by_description
-        }
+        self._vectors = {words: self._build_vector(words) for words in self._sales_by_description}
 
-    def select_similar(
-        self, description: frozenset[str], codes: frozenset[str]
-    ) -> list[ParsedSale]:
+    def select_similar(self, description: Description, codes: frozenset[str]) -> list[ParsedSale]:
         """Return the sales that have one of codes or resemble description."""
-        norm = math.sqrt(self._sum_weights(description))
+        vector = self._build_vector(description)
         scored_sales = []
         for words, sales in self._sales_by_description.items():
-            if words == description or not codes.isdisjoint(words):
-                scored_sales += [(1.0, sale) for sale in sales]
-            elif not words.isdisjoint(description) and not _are_named_differently(
-                words, description
-            ):
-                similarity = self._sum_weights(words & description) / (norm * self._norms[words])
-                scored_sales += [(similarity, sale) for sale in sales]
+            is_equal = words == description or not codes.isdisjoint(words)
+            score = 1.0 if is_equal else _calculate_similarity(vector, self._vectors[words])
+            if score >= MIN_SIMILARITY:
+                scored_sales += [(score, sale) for sale in sales]
         best_scores = sorted((score for score, _ in scored_sales), reverse=True)[:REFERENCE_RANK]
-        threshold = max(MIN_SIMILARITY, MIN_RELATIVE_SIMILARITY * min(best_scores, default=0))
-        return [sale for score, sale in scored_sales if score >= threshold]
+        return [
+            sale
+            for score, sale in scored_sales
+            if score >= MIN_RELATIVE_SIMILARITY * best_scores[-1]
+        ]
 
-    def _sum_weights(self, words: frozenset[str]) -> float:
-        return math.fsum(map(self._calculate_weight, words))
+    def _build_vector(self, description: Description) -> Vector:
+        weights = {
+            word: self._calculate_rarity(word) * POSITION_DECAY**index
+            for index, word in enumerate(description)
+        }
+        norm = math.hypot(*weights.values())
+        return {word: weight / norm for word, weight in weights.items()}
 
-    def _calculate_weight(self, word: str) -> float:
+    def _calculate_rarity(self, word: str) -> float:
         frequency = self._frequencies[word]
-        weight = math.log(1 + self._sale_count / max(frequency, MIN_SALE_COUNT)) ** 2
-        return weight if frequency >= MIN_SALE_COUNT else weight * UNSUPPORTED_WORD_WEIGHT
+        rarity = math.log(1 + self._sale_count / max(frequency, MIN_SALE_COUNT))
+        return rarity if frequency >= MIN_SALE_COUNT else rarity * UNSUPPORTED_WORD_WEIGHT
 
 
-def _are_named_differently(words: frozenset[str], other_words: frozenset[str]) -> bool:
-    """Return whether both have a name but share only colours: "Black Cat" and "Military Black"."""
-    return all(map(is_everyday_word, words & other_words)) and not (
-        all(map(is_everyday_word, words)) or all(map(is_everyday_word, other_words))
-    )
+def _calculate_similarity(vector: Vector, other_vector: Vector) -> float:
+    shared_words = vector.keys() & other_vector.keys()
+    is_partial = len(shared_words) < min(len(vector), len(other_vector))
+    if is_partial and all(map(is_everyday_word, shared_words)):
+        return 0.0  # "Black Cat" and "Military Black" share only a colour.
+    return math.fsum(vector[word] * other_vector[word] for word in shared_words)

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from quidflip.matching.category_inference import infer_categories
+from quidflip.matching.category_inference import infer_categories, is_component
 from quidflip.matching.extras import find_extra_start, find_other_object
 from quidflip.matching.offers import Offer, OfferKind
 from quidflip.matching.terms import FAMILY_ROLES, MAKER_ROLES, OBJECT_ROLES, Role, Terms, get_term
@@ -17,7 +17,7 @@ _KINDS_BY_ROLE = {
 
 
 def read_offer(terms: Terms) -> Offer:
-    terms = _drop_preamble(terms)
+    terms = _demote_foreign_lines(_drop_preamble(terms))
     end = _find_connector(terms)
     offer = Offer(terms[:end], terms[end:], infer_categories(terms[:end]))
     object_index = find_other_object(offer)
@@ -55,6 +55,22 @@ def _drop_preamble(terms: Terms) -> Terms:
             )
             return terms[next(starts, 0) :]
     return terms
+
+
+def _demote_foreign_lines(terms: Terms) -> Terms:
+    """Read a line as a word after another maker's model, as in "Netgear GS308 switch"."""
+    brand = next((term for term in terms if term.role in MAKER_ROLES), None)
+    start = next((index for index, term in enumerate(terms) if term.role is Role.CODE), None)
+    if brand is None or brand.role is not Role.BRAND or start is None:
+        return terms
+    return terms[:start] + tuple(
+        Term(term.text, Role.COMMON, term.label)
+        if term.role is Role.LINE
+        and term.categories[0] not in brand.categories
+        and not is_component(brand)
+        else term
+        for term in terms[start:]
+    )
 
 
 def _find_connector(terms: Terms) -> int:

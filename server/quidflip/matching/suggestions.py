@@ -4,24 +4,28 @@ from collections import Counter
 from collections.abc import Iterable
 
 from quidflip.matching.prices import MIN_SALE_COUNT
+from quidflip.matching.products import build_product_name
 from quidflip.matching.sales import ParsedSale
-from quidflip.matching.tokens import tokenize_title
+from quidflip.matching.titles import ParsedTitle
+from quidflip.matching.tokens import tokenize_query, tokenize_title
 
 MAX_SUGGESTION_COUNT = 5
 
 
-def suggest_words(title: str, sales: Iterable[ParsedSale]) -> tuple[str, ...]:
-    """Return what the sales' names most often add to title, such as "13 Pro" for "iPhone"."""
-    known_tokens = {word for token in tokenize_title(title) for word in token.split()}
+def suggest_words(listing: ParsedTitle, sales: Iterable[ParsedSale]) -> tuple[str, ...]:
+    """Return what the sales' names most often add to listing's, such as "13 Pro" for "iPhone"."""
+    required_tokens = set(tokenize_query(listing.display_name))
+    known_tokens = set(tokenize_title(listing.display_name))
+    name_counts = Counter(build_product_name(sale.comparable.title) for sale in sales)
     additions: Counter[str] = Counter()
-    for sale in sales:
-        words = [
-            word for word in sale.title.display_name.split() if word.lower() not in known_tokens
-        ]
-        additions[" ".join(words)] += 1
-    ranked_additions = sorted(additions, key=lambda addition: (-additions[addition], addition))
-    return tuple(
-        addition
-        for addition in ranked_additions
-        if addition and additions[addition] >= MIN_SALE_COUNT
-    )[:MAX_SUGGESTION_COUNT]
+    for name, count in name_counts.items():
+        if name and required_tokens.issubset(tokenize_title(name)):
+            words = [
+                word for word in name.split() if not known_tokens.issuperset(tokenize_query(word))
+            ]
+            additions[" ".join(words)] += count
+    frequent_additions = [
+        text for text, count in additions.items() if text and count >= MIN_SALE_COUNT
+    ]
+    frequent_additions.sort(key=lambda text: (-additions[text], text))
+    return tuple(frequent_additions[:MAX_SUGGESTION_COUNT])

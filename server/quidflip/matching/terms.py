@@ -16,6 +16,7 @@ class Role(StrEnum):
     PART = auto()
     MARKER = auto()  # Said only of a whole item, such as "unlocked".
     VARIANT = auto()
+    QUALIFIER = auto()
     CODE = auto()  # Letters and digits, such as "D3200".
     NUMBER = auto()
     GENERATION = auto()  # "2nd", "Mk 2" or "II".

@@ -27,7 +27,7 @@ class ParsedTitle:
     product: Product
     details: Details
     conditions: frozenset[Role]
-    mentions: frozenset[str]  # Every word about the subject, whether or not it is in the name.
+    mentions: tuple[str, ...]  # Every word about the subject, whether or not it is in the name.
     wording: frozenset[str]  # mentions, with the sales talk and the extras.
     category: str
     display_name: str
@@ -45,7 +45,9 @@ def parse_title(title: str) -> ParsedTitle:
         product=product,
         details=details,
         conditions=_list_conditions(terms),
-        mentions=frozenset(term.text for term in offer.subject if term.role in _MENTION_ROLES),
+        mentions=tuple(
+            dict.fromkeys(term.text for term in offer.subject if term.role in _MENTION_ROLES)
+        ),
         wording=frozenset(term.text for term in terms if term.role in _WORDING_ROLES and term.text),
         category=_get_category(product),
         display_name=_build_display_name(offer, name, details),
@@ -56,8 +58,9 @@ def _build_details(offer: Offer, name: Name) -> Details:
     values = read_details(offer, name.model)
     values["edition"] = {term.text for term in name.edition}
     values["submodel"] = {term.text for term in name.submodel}
+    values["range"] = {term.text for term in name.range_words}
     values["code"] = {term.text for term in name.codes}
-    dimensions = values.keys() - offer.category.ignored_details - {"size"}
+    dimensions = values.keys() - offer.category.ignored_details
     return {name: frozenset(values[name]) for name in sorted(dimensions) if values[name]}
 
 
@@ -86,6 +89,7 @@ def _build_display_name(offer: Offer, name: Name, details: Details) -> str:
         for term in offer.subject
         if term in name_terms
         or term is offer.noun
+        or term.role is Role.QUALIFIER
         or (is_noun_needed and offer.is_own_noun(term))
         or (term.dimension in _NAMED_DIMENSIONS and term.text in details.get(term.dimension, ()))
         or (term in name.codes and not name.models)

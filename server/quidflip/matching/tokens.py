@@ -47,8 +47,17 @@ def get_alias_prefix(query: str, title: str) -> str | None:
 
 
 def _read_query_terms(query: str) -> list[Term]:
+    """Return the terms of query, without a brand that its other terms make redundant."""
     terms = [term for term in read_terms(query) if _list_term_tokens(term)]
-    implied_brands = {term.brand for term in terms if term.role is not Role.BRAND}
+    if any(term.role is Role.CODE for term in terms):
+        # "Galaxy S22" also finds "Samsung S22".
+        terms = [
+            LEXICON[build_phrase_key(term.brand)]
+            if term.role is Role.BRAND and term.brand
+            else term
+            for term in terms
+        ]
+    implied_brands = {term.brand for term in terms if term.brand != term.text}
     return [term for term in terms if term.text not in implied_brands]
 
 

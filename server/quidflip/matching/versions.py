@@ -4,15 +4,19 @@ import math
 import re
 from collections import defaultdict
 
-from quidflip.matching.details import Details
+from quidflip.matching.details import Details, parse_capacity_gb
 from quidflip.matching.prices import MIN_SALE_COUNT, calculate_median_log_price
 from quidflip.matching.sales import ParsedSale
-from quidflip.matching.terms import Role
 
 # Groups of sales whose median prices are within 10% count as equal in price.
 LOG_PRICE_TOLERANCE = math.log(1.1)
+SMALL_GROUP_TOLERANCE = math.log(1.2)
+# Sales at under half the price are of something else, such as an accessory that no file lists.
+MAX_LOG_DISCOUNT = math.log(2)
 
 _UNSTATED: frozenset[str] = frozenset()
+_BODY = frozenset({"body"})
+_KIT = frozenset({"kit"})
 
 SaleGroups = dict[frozenset[str], list[ParsedSale]]
 
@@ -25,7 +29,8 @@ def select_version(details: Details, sales: list[ParsedSale]) -> list[ParsedSale
         sales = _prefer_stated(dimension, sales)
     dimensions = {dimension for sale in sales for dimension in sale.title.details}
     for dimension in sorted(dimensions - details.keys()):
-        sales = _select_cheapest(dimension, sales)
+        select_sales = _select_plain if dimension in ("edition", "code") else _select_cheapest
+        sales = select_sales(dimension, sales)
     return sales
 
 
@@ -33,16 +38,21 @@ def select_condition(sales: list[ParsedSale], *, is_new: bool) -> list[ParsedSal
     """Keep the new sales for a new listing, if there are enough, and otherwise the used ones."""
     new_sales = [sale for sale in sales if sale.conditions]
     used_sales = [sale for sale in sales if not sale.conditions]
-    is_new_dearer = (
-        bool(new_sales and used_sales)
-        and _calculate_premium(new_sales, used_sales) > LOG_PRICE_TOLERANCE
-    )
+    if not new_sales or not used_sales:
+        return sales if is_new else used_sales
+    premium = _calculate_premium(new_sales, used_sales)
     if is_new:
-        return new_sales if is_new_dearer and len(new_sales) >= MIN_SALE_COUNT else sales
-    if is_new_dearer or not 0 < len(used_sales) < MIN_SALE_COUNT:
-        return used_sales
-    # Unsealed new items that sold for the used price make up a small sample.
-    return [sale for sale in sales if Role.SEALED not in sale.conditions]
+        return (
+            new_sales
+            if premium > LOG_PRICE_TOLERANCE and len(new_sales) >= MIN_SALE_COUNT
+            else sales
+        )
+    # New items that sold for about the used price can make up a sample that is too small.
+    return (
+        sales
+        if len(used_sales) < MIN_SALE_COUNT and premium <= SMALL_GROUP_TOLERANCE
+        else used_sales
+    )
 
 
 def _calculate_premium(sales: list[ParsedSale], other_sales: list[ParsedSale]) -> float:
@@ -60,7 +70,7 @@ def _remove_conflicts(
     dimension: str, values: frozenset[str], sales: list[ParsedSale]
 ) -> list[ParsedSale]:
     if dimension == "edition":
-        return [sale for sale in sales if values <= sale.title.mentions]
+        return _select_edition(values, sales)
     return [
         sale
         for sale_values, group in _group_sales(sales, dimension).items()
@@ -95,14 +105,66 @@ def _prefer_stated(dimension: str, sales: list[ParsedSale]) -> list[ParsedSale]:
     return exact_sales if is_different else sales
 
 
+def _select_edition(edition: frozenset[str], sales: list[ParsedSale]) -> list[ParsedSale]:
+    """Keep the sales with the listing's edition word, and the plain ones that sold for as much."""
+    named_sales = [sale for sale in sales if edition.issubset(sale.title.mentions)]
+    plain_sales = [
+        sale
+        for sale in sales
+        if "edition" not in sale.title.details and not edition.issubset(sale.title.mentions)
+    ]
+    if (
+        named_sales
+        and plain_sales
+        and abs(_calculate_premium(plain_sales, named_sales)) <= SMALL_GROUP_TOLERANCE
+    ):
+        return named_sales + plain_sales
+    return named_sales
+
+
+def _select_plain(dimension: str, sales: list[ParsedSale]) -> list[ParsedSale]:
+    """Keep the sales that add no word or code to the name, and those that sold for as much."""
+    groups = _group_sales(sales, dimension)
+    plain_sales = groups.get(_UNSTATED)
+    if not plain_sales:
+        return _select_cheapest(dimension, sales)
+    max_premium = (
+        LOG_PRICE_TOLERANCE if len(plain_sales) >= MIN_SALE_COUNT else SMALL_GROUP_TOLERANCE
+    )
+    return [
+        sale
+        for group in groups.values()
+        if -MAX_LOG_DISCOUNT <= _calculate_premium(group, plain_sales) <= max_premium
+        for sale in group
+    ]
+
+
 def _select_cheapest(dimension: str, sales: list[ParsedSale]) -> list[ParsedSale]:
     groups = _group_sales(sales, dimension)
+    if groups.keys() == {_KIT}:
+        return []
     medians = {values: calculate_median_log_price(group) for values, group in groups.items()}
-    reliable_values = [values for values in groups if len(groups[values]) >= MIN_SALE_COUNT]
-    # A product has a plain form without an edition, whereas every phone has some capacity.
-    if dimension in ("edition", "code") and _UNSTATED in reliable_values:
-        reliable_values = [_UNSTATED]
-    limit = (
-        min((medians[values] for values in reliable_values), default=math.inf) + LOG_PRICE_TOLERANCE
-    )
-    return [sale for values, group in groups.items() if medians[values] <= limit for sale in group]
+    limits = [
+        medians[values] + LOG_PRICE_TOLERANCE
+        for values in groups
+        if len(groups[values]) >= MIN_SALE_COUNT
+    ]
+    limit = min(limits, default=math.inf)
+    # One sale of the basic version is enough to show that the other versions cost more.
+    basic_limits = [
+        medians[values] + SMALL_GROUP_TOLERANCE for values in _list_basic_values(dimension, groups)
+    ]
+    stated_limit = min([limit, *basic_limits])
+    return [
+        sale
+        for values, group in groups.items()
+        if medians[values] <= (stated_limit if values else limit)
+        for sale in group
+    ]
+
+
+def _list_basic_values(dimension: str, groups: SaleGroups) -> list[frozenset[str]]:
+    if dimension == "capacity":
+        capacities = [values for values in groups if len(values) == 1]
+        return sorted(capacities, key=lambda values: parse_capacity_gb(*values))[:1]
+    return [_BODY] if _BODY in groups else []

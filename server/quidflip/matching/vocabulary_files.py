@@ -49,6 +49,7 @@ class Category(VocabularyTable):
     identifying_details: frozenset[str] = frozenset()
     ignored_details: frozenset[str] = frozenset()
     screen_sizes: frozenset[str] = frozenset()
+    max_junior_size: float | None = None
     kit_words: frozenset[str] = frozenset()
     kit_details: frozenset[str] = frozenset()
     body_suffixes: frozenset[str] = frozenset()
@@ -56,6 +57,7 @@ class Category(VocabularyTable):
     hardware_categories: frozenset[str] = frozenset()
     is_model_sufficient: bool = False
     is_colour_significant: bool = False
+    is_code_suffix_ignored: bool = False
     is_component: bool = False
     has_components: bool = False
 

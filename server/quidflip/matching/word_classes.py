@@ -31,6 +31,7 @@ _MEASURE_PATTERN = re.compile(rf"(?!\d{{4}}[a-z]$)(\d+(?:\.\d+)?)({'|'.join(UNIT
 _DIMENSION_PATTERNS = {
     "zoom": re.compile(r"\d+-\d+mm"),
     "aperture": re.compile(r"f/.+"),
+    "grade": re.compile(r"grade:.+"),
     "size": re.compile(r"size:.+"),
     "functions": re.compile(r"\d+-in-1"),
     "year": re.compile(r"19[5-9]\d|20[0-2]\d"),
