@@ -34,7 +34,8 @@ class ComparableFinder:
             select(col(Sale.id), col(Sale.title), col(Sale.price_gbp), col(Sale.sold_at))
             .add_columns(col(Sale.condition))
             .where(
-                col(Sale.title_tokens).contains(list(tokens)), col(Sale.sold_at) >= self._window_start
+                col(Sale.title_tokens).contains(list(tokens)),
+                col(Sale.sold_at) >= self._window_start,
             )
             .order_by(col(Sale.sold_at).desc(), col(Sale.id))
             .limit(MAX_CANDIDATE_COUNT)
