@@ -3,8 +3,10 @@
 from decimal import Decimal
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, PlainSerializer, WithJsonSchema
 from pydantic.alias_generators import to_camel
+
+from quidflip.money import round_to_pence
 
 MAX_AMOUNT_GBP = 10_000_000
 
@@ -17,6 +19,8 @@ Money = Annotated[
 MoneyInput = Annotated[
     Decimal,
     Field(ge=0, le=MAX_AMOUNT_GBP, decimal_places=2),
+    # A zero such as 0e-999999 passes these checks but overflows PostgreSQL's numeric type.
+    AfterValidator(round_to_pence),
     WithJsonSchema({"type": "number", "minimum": 0, "maximum": MAX_AMOUNT_GBP}),
 ]
 
