@@ -486,6 +486,7 @@ def upgrade() -> None:
         sa.Column("flip_score", sa.SmallInteger(), nullable=False),
         sa.Column("far_away_score", sa.SmallInteger(), nullable=False),
         sa.Column("title_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("token_signature", postgresql.BIT(length=128), nullable=False),
         sa.Column("entered_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["listing_id"], ["listing.id"], ondelete="CASCADE"),
@@ -498,21 +499,43 @@ def upgrade() -> None:
         "deck_entry",
         ["far_away_score", "id", "lat", "lng", "profit_gbp"],
         unique=False,
+        postgresql_include=["token_signature"],
     )
     op.create_index(
         "ix_deck_entry_flip_score",
         "deck_entry",
         ["flip_score", "id", "lat", "lng", "profit_gbp"],
         unique=False,
+        postgresql_include=["token_signature"],
     )
     op.create_index(
-        "ix_deck_entry_profit_gbp", "deck_entry", ["profit_gbp", "id", "lat", "lng"], unique=False
+        "ix_deck_entry_position",
+        "deck_entry",
+        ["lat", "lng", "profit_gbp"],
+        unique=False,
+        postgresql_include=["token_signature", "id", "flip_score", "far_away_score", "roi_pct"],
+    )
+    op.create_index(
+        "ix_deck_entry_profit_gbp",
+        "deck_entry",
+        ["profit_gbp", "id", "lat", "lng"],
+        unique=False,
+        postgresql_include=["token_signature"],
     )
     op.create_index(
         "ix_deck_entry_roi_pct",
         "deck_entry",
         ["roi_pct", "id", "lat", "lng", "profit_gbp"],
         unique=False,
+        postgresql_include=["token_signature"],
+    )
+    op.create_index(
+        "ix_deck_entry_sample",
+        "deck_entry",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=["token_signature"],
+        postgresql_where=sa.text("mod(id, 512) = 0"),
     )
     op.create_index(
         "ix_deck_entry_title_tokens",
