@@ -25,6 +25,7 @@ from quidflip.marketplace.importing.service import (
     import_sale_file,
 )
 from quidflip.marketplace.reindexing import rebuild_title_keys
+from quidflip.searches.service import rebuild_query_tokens
 from quidflip.suggestions.service import rebuild_product_names
 from quidflip.valuation.export import read_exported_valuations
 from quidflip.valuation.service import (
@@ -83,6 +84,7 @@ def reindex_titles() -> None:
             rebuild_title_keys(session, progress_bar.report_progress)
             rebuild_product_names(session)
         value_listings_with_progress(session)
+        rebuild_query_tokens(session)
 
 
 def value_listings_with_progress(session: Session) -> None:

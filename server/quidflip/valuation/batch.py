@@ -1,7 +1,7 @@
 """Values a batch of listings whose rows the caller has locked."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -10,8 +10,7 @@ from sqlmodel import Session
 from quidflip.bulk import calculate_digest
 from quidflip.clock import get_london_date
 from quidflip.marketplace.models import Listing
-from quidflip.matching.products import build_product_key
-from quidflip.matching.results import Match, NoMatch, NoMatchReason
+from quidflip.matching.results import Comparable, Match, NoMatch, NoMatchReason
 from quidflip.valuation.calculation import (
     Item,
     NoCardReason,
@@ -30,13 +29,21 @@ class ValuedListing:
     comparable_set_id: UUID
 
 
-@dataclass
 class BatchResult:
-    valued_listings: list[ValuedListing] = field(default_factory=list)
-    match_by_comparable_set_id: dict[UUID, Match] = field(default_factory=dict)
-    no_card_reason_by_listing_id: dict[str, NoCardReason | NoMatchReason] = field(
-        default_factory=dict
-    )
+    def __init__(self) -> None:
+        self.valued_listings: list[ValuedListing] = []
+        self.no_card_reason_by_listing_id: dict[str, NoCardReason | NoMatchReason] = {}
+        # The finder returns one tuple for many titles. Keyed by identity, it is digested once.
+        self._comparable_sets: dict[int, tuple[UUID, tuple[Comparable, ...]]] = {}
+
+    def add_comparables(self, comparables: tuple[Comparable, ...]) -> UUID:
+        """Return the ID of the comparable set."""
+        if id(comparables) not in self._comparable_sets:
+            self._comparable_sets[id(comparables)] = (calculate_digest(comparables), comparables)
+        return self._comparable_sets[id(comparables)][0]
+
+    def get_comparables_by_set_id(self) -> dict[UUID, tuple[Comparable, ...]]:
+        return dict(self._comparable_sets.values())
 
 
 def value_batch(session: Session, listings: Sequence[Listing], now: datetime) -> BatchResult:
@@ -44,7 +51,6 @@ def value_batch(session: Session, listings: Sequence[Listing], now: datetime) ->
     # the locks and then makes the listings pending again, so no change is missed.
     finder = ComparableFinder(session, get_london_date(now))
     rate_tables = load_rate_tables(session)
-    comparable_set_id_by_product: dict[str, UUID] = {}
     result = BatchResult()
     for listing in listings:
         item = _build_item(listing)
@@ -55,13 +61,9 @@ def value_batch(session: Session, listings: Sequence[Listing], now: datetime) ->
         elif isinstance(match, NoMatch):
             result.no_card_reason_by_listing_id[listing.id] = match.reason
         else:
-            product_key = build_product_key(item.title)
-            if product_key not in comparable_set_id_by_product:
-                comparable_set_id_by_product[product_key] = calculate_digest(match.comparables)
-            comparable_set_id = comparable_set_id_by_product[product_key]
+            comparable_set_id = result.add_comparables(match.comparables)
             costs = rate_tables.get_selling_costs(match.category)
             valuation = calculate_valuation(item, match, costs, now)
-            result.match_by_comparable_set_id[comparable_set_id] = match
             result.valued_listings.append(ValuedListing(listing, valuation, comparable_set_id))
     return result
 

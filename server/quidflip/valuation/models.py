@@ -3,10 +3,12 @@ from decimal import Decimal
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, Index, SmallInteger, Text, text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, BIT, JSONB
 from sqlmodel import Column, Field, SQLModel
 
 from quidflip.bulk import build_enum_type
+from quidflip.deck.indexes import build_deck_indexes
+from quidflip.deck.signature import SIGNATURE_BIT_COUNT
 from quidflip.matching.categories import ParcelBand
 from quidflip.valuation.issues import Issue
 
@@ -92,14 +94,7 @@ class DeckEntry(SQLModel, table=True):
     """A live listing that has a card, with only the columns that the deck filters and sorts by."""
 
     __tablename__ = "deck_entry"
-    __table_args__ = (
-        *(
-            Index(f"ix_deck_entry_{name}", name, "id", "lat", "lng", "profit_gbp")
-            for name in ("flip_score", "far_away_score", "roi_pct")
-        ),
-        Index("ix_deck_entry_profit_gbp", "profit_gbp", "id", "lat", "lng"),
-        Index("ix_deck_entry_title_tokens", "title_tokens", postgresql_using="gin"),
-    )
+    __table_args__ = build_deck_indexes()
 
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     listing_id: str = Field(foreign_key="listing.id", ondelete="CASCADE", unique=True)
@@ -113,6 +108,7 @@ class DeckEntry(SQLModel, table=True):
     flip_score: int = Field(sa_type=SmallInteger)
     far_away_score: int = Field(sa_type=SmallInteger)
     title_tokens: list[str] = Field(sa_column=Column(ARRAY(Text), nullable=False))
+    token_signature: str = Field(sa_column=Column(BIT(SIGNATURE_BIT_COUNT), nullable=False))
     entered_at: datetime
     # When the entry was inserted or its profit last changed.
     updated_at: datetime = Field(index=True)

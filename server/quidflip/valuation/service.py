@@ -1,6 +1,7 @@
 """Keeps stored valuations current. Callers commit."""
 
 from collections.abc import Collection
+from dataclasses import replace
 from datetime import datetime, time, timedelta
 from decimal import Decimal
 
@@ -69,9 +70,10 @@ def value_item(
 ) -> ValuationResponse | NoMatch:
     """Value an item that the user has in front of them. Nothing is stored."""
     today = get_london_date(now)
-    match = ComparableFinder(session, today).find_comparables(title)
+    finder = ComparableFinder(session, today)
+    match = finder.find_comparables(title)
     if isinstance(match, NoMatch):
-        return match
+        return replace(match, suggested_words=finder.suggest_words(title))
     costs = load_rate_tables(session).get_selling_costs(match.category)
     valuation = calculate_valuation(Item(title, asking_gbp, posted_at=now), match, costs, now)
     return build_valuation_response(valuation, 0, today, build_evidence(match.comparables))

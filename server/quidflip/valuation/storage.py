@@ -16,6 +16,7 @@ from quidflip.bulk import (
     update_rows,
 )
 from quidflip.clock import get_london_date
+from quidflip.deck.signature import calculate_token_signature
 from quidflip.marketplace.models import Listing
 from quidflip.marketplace.service import delete_deck_entries
 from quidflip.matching.tokens import tokenize_title
@@ -53,11 +54,11 @@ def _store_comparable_sets(session: Session, result: BatchResult, now: datetime)
     rows = [
         {
             "id": comparable_set_id,
-            "sale_ids": [comparable.id for comparable in match.comparables],
-            "evidence": build_evidence(match.comparables),
+            "sale_ids": [comparable.id for comparable in comparables],
+            "evidence": build_evidence(comparables),
             "used_at": now,
         }
-        for comparable_set_id, match in result.match_by_comparable_set_id.items()
+        for comparable_set_id, comparables in result.get_comparables_by_set_id().items()
     ]
     if rows:
         statement = build_bulk_insert(ComparableSet, rows)
@@ -104,6 +105,7 @@ def _store_valuations(
 def _build_deck_row(valued: ValuedListing, valuation_id: UUID, now: datetime) -> RowValues:
     listing, valuation = valued.listing, valued.valuation
     today = get_london_date(now)
+    title_tokens = tokenize_title(listing.title)
     return {
         "listing_id": listing.id,
         "valuation_id": valuation_id,
@@ -114,7 +116,8 @@ def _build_deck_row(valued: ValuedListing, valuation_id: UUID, now: datetime) ->
         "roi_pct": get_ranking_roi_pct(valuation),
         "flip_score": calculate_score(valuation, 0, today).total,
         "far_away_score": calculate_score(valuation, math.inf, today).total,
-        "title_tokens": tokenize_title(listing.title),
+        "title_tokens": title_tokens,
+        "token_signature": calculate_token_signature(title_tokens),
         "entered_at": now,
         "updated_at": now,
     }
