@@ -52,8 +52,9 @@ def _is_same_maker(product: Product, sale: Product) -> bool:
 
 
 def _is_recognisable_without_brand(product: Product) -> bool:
-    """Return whether the name needs no brand, as "1080 Ti" and "Aeron chair" do not."""
-    if product.distinctive_words or product.series:
+    """Return whether the name needs no brand, as "1080 Ti" and "Barista Express" do not."""
+    name_length = len(product.distinctive_words) + len(product.models) + len(product.variants)
+    if product.series or (product.distinctive_words and name_length >= MIN_FULL_NAME_WORD_COUNT):
         return True
     if not product.has_specific_model:
         return False
@@ -72,6 +73,11 @@ def _is_same_type(product: Product, sale: Product) -> bool:
         or product.has_specific_model
         or (category.is_colour_significant and bool(product.models))
     )
+    if (
+        not (product.brands or product.models or product.lines)
+        and len(product.distinctive_words) < MIN_FULL_NAME_WORD_COUNT
+    ):
+        return product.nouns == sale.nouns
     return _are_compatible(categories, sale_categories) and (
         is_type_implied or _are_compatible(product.nouns, sale.nouns)
     )

@@ -76,6 +76,8 @@ def _is_extra(offer: Offer, index: int) -> bool:
     )
     if evidence_index is None or term.text == "box":
         return _is_counted(offer, index)
+    if term.role is Role.NOUN and not is_component(term) and terms[evidence_index].dimension:
+        return True  # A controller has no capacity, so "PS4 1TB controller" is a console.
     # In "camera case" the object ends the product's own phrase, and in "camera, case" it does not.
     return any(other.role in _CLOSING_ROLES for other in terms[evidence_index + 1 : index])
 
@@ -87,6 +89,12 @@ def _is_counted(offer: Offer, index: int) -> bool:
         return False
     if any(term.role in FAMILY_ROLES for term in name_terms):
         # After a line with numbered models, the number is the model: "iPad 2 case".
-        is_platform = bool(offer.category.software_category)
-        return is_platform and name_terms[-1].role not in (Role.WORD, Role.STOP)
+        if not offer.category.software_category or name_terms[-1].role in (Role.WORD, Role.STOP):
+            return False
+        # "PS4 5 games" may be only games. A second extra or a variant shows that it is a console.
+        objects = {term for term in offer.subject + offer.extras if term.role in OBJECT_ROLES}
+        has_variant = any(term.text in offer.category.variant_texts for term in name_terms)
+        return len(count.text) <= 2 and (
+            has_variant or sum(term.role is Role.NOUN for term in objects) > 1
+        )
     return any(term.role is Role.CODE for term in name_terms)

@@ -50,8 +50,8 @@ class Matcher:
         selection = self._select_version(product_sales, Version.from_title(listing))
         if len(selection.sales) < MIN_SALE_COUNT:
             return NoMatch(NoMatchReason.TOO_FEW_SALES, len(selection.sales))
-        wording = selection.price_words.filter_words(listing.wording)
-        result = self._value_selection(selection, wording, get_max_price_spread(listing.product))
+        group = selection.price_tree.find_leaf(listing.wording)
+        result = self._value_selection(selection, group, get_max_price_spread(listing.product))
         if isinstance(result, NoMatch):
             return result
         return replace(result, matched_query=listing.display_name, category=listing.category)

@@ -192,10 +192,10 @@ def _read_name_without_model(terms: Terms, offer: Offer) -> Name:
 
 
 def _take_first_phrase(terms: Terms) -> Terms:
-    """Return terms up to the noun or separator that follows the first distinctive word."""
+    """Return terms up to the noun or sales talk that follows the first distinctive word."""
     is_distinctive = False
     for index, term in enumerate(terms):
-        if is_distinctive and (term.role in OBJECT_ROLES or term is SEPARATOR):
+        if is_distinctive and (term.role in OBJECT_ROLES or term.role is Role.FILLER):
             return terms[: index + 1]
         is_distinctive = is_distinctive or term.role in (Role.WORD, Role.LINE)
     return terms

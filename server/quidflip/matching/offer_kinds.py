@@ -3,6 +3,7 @@
 import re
 from itertools import pairwise
 
+from quidflip.matching.details import is_option
 from quidflip.matching.model_codes import is_specific_code
 from quidflip.matching.offers import Offer, OfferKind
 from quidflip.matching.terms import (
@@ -41,7 +42,7 @@ def _has_several_items(offer: Offer, model: Term | None) -> bool:
     return (
         any(term.role is Role.LOT for term in offer.subject)
         or any(term.text in ("job lot", "multipack") for term in offer.extras)
-        or _has_leading_count(offer.subject, model)
+        or _has_leading_count(offer, model)
         or _has_trailing_count(offer.subject, model)
         or _has_counted_line(offer.subject, model)
         or _has_second_code(offer)
@@ -50,13 +51,21 @@ def _has_several_items(offer: Offer, model: Term | None) -> bool:
     )
 
 
-def _has_leading_count(terms: Terms, model: Term | None) -> bool:
+def _has_leading_count(offer: Offer, model: Term | None) -> bool:
+    terms = offer.subject
     index = next((i for i, term in enumerate(terms) if term.role not in _OPENING_ROLES), 0)
     term, next_term = get_term(terms, index), get_term(terms, index + 1)
     if term is model or term.text in ("1", "1x"):
         return False
     if term.role is Role.COUNT or _TRAILING_COUNT_PATTERN.fullmatch(term.text):
         return True
+    if (
+        index == 0
+        and model is None
+        and re.fullmatch(r"\d\d?", term.text)
+        and not is_option(term, offer.category_name)
+    ):
+        return next_term.role is not Role.COMMON and next_term.role is not Role.FITTED_PART
     is_small_number = index == 0 and term.role is Role.NUMBER and len(term.text) == 1
     return (
         is_small_number or term.text in _COUNT_WORDS

@@ -2,78 +2,87 @@
 
 import math
 from collections import defaultdict
+from functools import cached_property
 
 from quidflip.matching.prices import MIN_SALE_COUNT, calculate_median_log_price
 from quidflip.matching.sales import ParsedSale
 
 MIN_LOG_PRICE_EFFECT = math.log(1.15)
+MIN_T_STATISTIC = 2.0
 # A word that lowers the price further than this names other goods, not a worse condition.
 MIN_LOG_CONDITION_EFFECT = -math.log(1.7)
-MIN_T_STATISTIC = 2.0
 # Prices are clipped to this distance from the median, so that one sale cannot make an effect.
 MAX_LOG_PRICE_OFFSET = math.log(2)
+# Groups grow with the sample, because among many sales some rare word always differs by chance.
+GROUP_SIZE_EXPONENT = 0.45
+MAX_SPLIT_COUNT = 6
 
 
-class PriceWords:
-    """The words whose sales fetch clearly more, or less, than the other sales."""
+class SaleGroup:
+    """A node of a regression tree that splits sales by the words in their titles."""
 
-    def __init__(self, sales: list[ParsedSale]) -> None:
-        self._sales = sales
-        self._sales_by_word: dict[str, set[ParsedSale]] = defaultdict(set)
-        for sale in sales:
-            for word in sale.title.wording:
-                self._sales_by_word[word].add(sale)
-        self._effects = _measure_effects(sales, self._sales_by_word)
+    def __init__(self, sales: list[ParsedSale], min_size: int | None = None) -> None:
+        self.sales = sales
+        self._min_size = min_size or max(MIN_SALE_COUNT, round(len(sales) ** GROUP_SIZE_EXPONENT))
+        self._children: dict[tuple[str, bool], SaleGroup] = {}
 
-    def filter_words(self, wording: frozenset[str]) -> frozenset[str]:
-        """Return the words of wording that have an effect on the price."""
-        return wording.intersection(self._effects)
+    def find_leaf(self, wording: frozenset[str]) -> "SaleGroup":
+        """Return the sales that share wording's price words and have no other that adds value."""
+        group = self
+        for _ in range(MAX_SPLIT_COUNT):
+            word = group._choose_word(wording)
+            if word is None:
+                break
+            group = group._get_child(word, has_word=word in wording)
+        return group
 
-    def select_sales(self, wording: frozenset[str]) -> list[ParsedSale]:
-        """Keep the sales that share wording's price words and have no other that adds value."""
-        effects, kept_sales = self._effects, set(self._sales)
-        for word in sorted(
-            effects, key=lambda word: (word not in wording, -abs(effects[word]), word)
-        ):
-            if word in wording:
-                narrowed_sales = kept_sales & self._sales_by_word[word]
-            elif not MIN_LOG_CONDITION_EFFECT < effects[word] < 0:
-                narrowed_sales = kept_sales - self._sales_by_word[word]
-            else:
-                continue
-            if len(narrowed_sales) >= _calculate_min_group_size(len(self._sales)):
-                kept_sales = narrowed_sales
-        return [sale for sale in self._sales if sale in kept_sales]
+    def _choose_word(self, wording: frozenset[str]) -> str | None:
+        # A listing that is silent on a flaw may still have it, so the cheaper sales stay.
+        for word, effect in self._effects.items():
+            if word in wording or not MIN_LOG_CONDITION_EFFECT < effect < 0:
+                return word
+        return None
+
+    def _get_child(self, word: str, *, has_word: bool) -> "SaleGroup":
+        if (word, has_word) not in self._children:
+            sales = [sale for sale in self.sales if (word in sale.title.wording) == has_word]
+            self._children[word, has_word] = SaleGroup(sales, self._min_size)
+        return self._children[word, has_word]
+
+    @cached_property
+    def _effects(self) -> dict[str, float]:
+        return _measure_effects(self.sales, self._min_size)
 
 
-def _calculate_min_group_size(sale_count: int) -> int:
-    """Among many sales, some rare word always differs in price by chance."""
-    return max(MIN_SALE_COUNT, math.isqrt(sale_count) // 2)
-
-
-def _measure_effects(
-    sales: list[ParsedSale], sales_by_word: dict[str, set[ParsedSale]]
-) -> dict[str, float]:
-    """Return each significant difference in mean log price, by a two-sample t-test."""
-    median = calculate_median_log_price(sales)
-    offsets = {
-        sale: min(max(sale.log_price - median, -MAX_LOG_PRICE_OFFSET), MAX_LOG_PRICE_OFFSET)
-        for sale in sales
-    }
-    mean = math.fsum(offsets.values()) / len(sales)
-    total_variation = math.fsum((offset - mean) ** 2 for offset in offsets.values())
-    effects = {}
-    for word, word_sales in sales_by_word.items():
-        count, other_count = len(word_sales), len(sales) - len(word_sales)
-        if min(count, other_count) < _calculate_min_group_size(len(sales)):
+def _measure_effects(sales: list[ParsedSale], min_group_size: int) -> dict[str, float]:
+    """Return the differences in mean log price that pass a two-sample t-test, clearest first."""
+    offsets = _calculate_offsets(sales)
+    offsets_by_word = defaultdict(list)
+    for sale, offset in zip(sales, offsets, strict=True):
+        for word in sale.title.wording:
+            offsets_by_word[word].append(offset)
+    total_variation = math.fsum(offset**2 for offset in offsets)
+    findings = []
+    for word, word_offsets in offsets_by_word.items():
+        count, other_count = len(word_offsets), len(sales) - len(word_offsets)
+        if min(count, other_count) < min_group_size:
             continue
-        word_mean = math.fsum(offsets[sale] for sale in word_sales) / count
-        effect = (word_mean - mean) * len(sales) / other_count
-        explained_variation = effect**2 * count * other_count / len(sales)
+        effective_count = count * other_count / len(sales)
+        effect = math.fsum(word_offsets) / effective_count
+        explained_variation = effect**2 * effective_count
         residual_variance = (total_variation - explained_variation) / (len(sales) - 2)
-        if (
-            abs(effect) >= MIN_LOG_PRICE_EFFECT
-            and explained_variation >= MIN_T_STATISTIC**2 * residual_variance
-        ):
-            effects[word] = effect
-    return effects
+        is_significant = explained_variation >= MIN_T_STATISTIC**2 * residual_variance
+        if is_significant and abs(effect) >= MIN_LOG_PRICE_EFFECT:
+            findings.append((explained_variation, word, effect))
+    return {word: effect for _, word, effect in sorted(findings, reverse=True)}
+
+
+def _calculate_offsets(sales: list[ParsedSale]) -> list[float]:
+    """Return the clipped log prices of sales, less their mean."""
+    median = calculate_median_log_price(sales)
+    offsets = [
+        min(max(sale.log_price - median, -MAX_LOG_PRICE_OFFSET), MAX_LOG_PRICE_OFFSET)
+        for sale in sales
+    ]
+    mean = math.fsum(offsets) / len(offsets)
+    return [offset - mean for offset in offsets]

@@ -24,10 +24,15 @@ def names_product(title: ParsedTitle) -> bool:
     term_count = len(named_terms) + bool(product.brands) + bool(product.nouns)
     if product.models:
         return term_count > 0 or (product.has_specific_model and not product.models[0].isdigit())
-    if product.distinctive_words or product.identifiers:
-        return term_count >= MIN_NAME_TERM_COUNT
+    # A brand and a word make a name ("IKEA Kallax"). A word and a noun do not ("coffee table").
+    name_term_count = len(product.distinctive_words) + len(product.identifiers)
+    if (
+        name_term_count
+        and name_term_count + bool(product.brands or product.variants) >= MIN_NAME_TERM_COUNT
+    ):
+        return True
     # In these categories only a model sets the price, so a description names no product.
-    if product.category.is_model_sufficient or not product.nouns:
+    if product.category.is_model_sufficient or not (product.nouns or product.distinctive_words):
         return False
     return term_count + len(title.details) >= MIN_DESCRIPTION_TERM_COUNT
 

@@ -7,7 +7,7 @@ from functools import cached_property
 from typing import NamedTuple, Self
 
 from quidflip.matching.candidates import ProductSales
-from quidflip.matching.price_words import PriceWords
+from quidflip.matching.price_words import SaleGroup
 from quidflip.matching.prices import MIN_SALE_COUNT, calculate_quartiles, remove_outliers
 from quidflip.matching.product_identity import Product
 from quidflip.matching.results import ExclusionReason, Match, NoMatch, NoMatchReason
@@ -46,8 +46,8 @@ class Selection:
     exclusion_counts: Counter[ExclusionReason]
 
     @cached_property
-    def price_words(self) -> PriceWords:
-        return PriceWords(self.sales)
+    def price_tree(self) -> SaleGroup:
+        return SaleGroup(self.sales)
 
     def keep_sales(self, sales: list[ParsedSale], reason: ExclusionReason) -> "Selection":
         """Return a selection of sales, with the others counted under reason."""
@@ -79,13 +79,9 @@ def get_max_price_spread(product: Product) -> Decimal:
     return MAX_PRICE_SPREAD if product.models or product.lines else MAX_PRICE_SPREAD_WITHOUT_MODEL
 
 
-def value_selection(
-    selection: Selection, wording: frozenset[str], max_spread: Decimal
-) -> Match | NoMatch:
-    """Return the valuation from selection, with matched_query and category left empty."""
-    selection = selection.keep_sales(
-        selection.price_words.select_sales(wording), ExclusionReason.OTHER_VARIANT
-    )
+def value_selection(selection: Selection, group: SaleGroup, max_spread: Decimal) -> Match | NoMatch:
+    """Return the valuation from a group of selection, with matched_query and category empty."""
+    selection = selection.keep_sales(group.sales, ExclusionReason.OTHER_VARIANT)
     min_sale_count = len(selection.sales) * (1 - MAX_OUTLIER_SHARE)
     selection = selection.keep_sales(remove_outliers(selection.sales), ExclusionReason.OUTLIER)
     sale_count = len(selection.sales)
