@@ -19,6 +19,8 @@ from quidflip.entitlements.models import Entitlement
 from quidflip.entitlements.service import is_subscriber
 
 FREE_RADIUS_MILES = 10
+# Viewed cards beyond this count return as the user swipes the better ones.
+MAX_VIEWED_CARD_COUNT = 100
 
 
 @dataclass(frozen=True, slots=True)
@@ -47,13 +49,13 @@ def load_free_deck(session: Session, user: User, now: datetime) -> FreeDeck:
     filters = build_free_filters(user)
     remaining_count = get_remaining_count(user.entitlement, now)
     viewed_rows = list_deck_rows(
-        session, replace(filters, subset=CardSubset.VIEWED), now, limit=None
+        session, replace(filters, subset=CardSubset.VIEWED), now, limit=MAX_VIEWED_CARD_COUNT
     )
     new_rows = list_deck_rows(
         session, replace(filters, subset=CardSubset.UNVIEWED), now, limit=remaining_count + 1
     )
     next_row = new_rows.pop() if len(new_rows) > remaining_count else None
     return FreeDeck(
-        rows=sorted(viewed_rows + new_rows, key=lambda row: (-row.sort_value, -row.entry_id)),
+        rows=sorted(viewed_rows + new_rows, key=lambda row: row.sort_key, reverse=True),
         next_listing_id=next_row.listing.id if next_row else None,
     )

@@ -28,8 +28,8 @@ class DeckPage:
 def load_subscriber_page(
     session: Session, filters: DeckFilters, now: datetime, cursor: DeckCursor | None = None
 ) -> DeckPage:
-    rows = list_deck_rows(session, filters, now, PAGE_SIZE + 1, cursor)
-    previous_rank = cursor.rank if cursor else 0
+    start_key, previous_rank = cursor or (None, 0)
+    rows = list_deck_rows(session, filters, now, PAGE_SIZE + 1, start_key)
     cards = [
         build_card(row.listing, row.valuation, filters.position, now, is_locked=False, rank=rank)
         for rank, row in enumerate(rows[:PAGE_SIZE], previous_rank + 1)
@@ -38,8 +38,7 @@ def load_subscriber_page(
         _add_alias_prefixes(cards, filters.query)
     if len(rows) <= PAGE_SIZE:
         return DeckPage(cards)
-    last_row = rows[PAGE_SIZE - 1]
-    next_cursor = DeckCursor(last_row.sort_value, last_row.entry_id, previous_rank + PAGE_SIZE)
+    next_cursor = DeckCursor(rows[PAGE_SIZE - 1].sort_key, previous_rank + PAGE_SIZE)
     return DeckPage(cards, format_cursor(next_cursor))
 
 

@@ -1,0 +1,73 @@
+"""A deck's filters as SQL conditions, built once, and the values of their bound parameters."""
+
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, Float, Text, and_, bindparam, cast, exists
+from sqlalchemy.dialects.postgresql import BIT
+from sqlmodel import col
+
+from quidflip.deck.conditions import build_distance_miles
+from quidflip.deck.filters import DeckFilters
+from quidflip.deck.signature import SIGNATURE_BIT_COUNT, calculate_token_signature
+from quidflip.flips.models import CardView, Unlock
+from quidflip.geography.distance import BoundingBox, calculate_bounding_box
+from quidflip.matching.tokens import tokenize_query
+from quidflip.valuation.issues import FAR_AWAY_MILES
+from quidflip.valuation.models import DeckEntry
+
+Parameters = dict[str, object]
+
+_UNLIMITED_BOX = BoundingBox(-90.0, 90.0, -180.0, 180.0)
+_UNLIMITED_LOSS_GBP = Decimal("-9999999999")
+
+
+def _build_box_condition(prefix: str) -> ColumnElement[bool]:
+    return and_(
+        col(DeckEntry.lat).between(bindparam(f"{prefix}min_lat"), bindparam(f"{prefix}max_lat")),
+        col(DeckEntry.lng).between(bindparam(f"{prefix}min_lng"), bindparam(f"{prefix}max_lng")),
+    )
+
+
+def _build_signature_condition() -> ColumnElement[bool]:
+    query_signature = cast(bindparam("query_signature", type_=Text), BIT(SIGNATURE_BIT_COUNT))
+    # Equivalent to `=`, for which the planner would expect too few rows to use a sort index.
+    return col(DeckEntry.token_signature).bitwise_and(query_signature) >= query_signature
+
+
+def _build_user_row_condition(model: type[CardView | Unlock]) -> ColumnElement[bool]:
+    return exists().where(
+        col(model.user_id) == bindparam("user_id"), col(model.listing_id) == DeckEntry.listing_id
+    )
+
+
+_distance_miles = build_distance_miles(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
+
+IS_IN_RADIUS = _distance_miles <= bindparam("radius_miles")
+IS_FAR_AWAY = _distance_miles > FAR_AWAY_MILES
+IS_IN_BOUNDING_BOX = _build_box_condition("")
+IS_IN_NEAR_BOUNDING_BOX = _build_box_condition("near_")
+HAS_MIN_PROFIT = col(DeckEntry.profit_gbp) >= bindparam("min_profit_gbp")
+HAS_QUERY_TOKENS = col(DeckEntry.title_tokens).contains(bindparam("query_tokens"))
+HAS_QUERY_SIGNATURE = _build_signature_condition()
+IS_VIEWED = _build_user_row_condition(CardView)
+IS_UNLOCKED = _build_user_row_condition(Unlock)
+
+
+def build_parameters(filters: DeckFilters, now: datetime) -> Parameters:
+    """An absent filter gets a value that every entry meets, except for radius_miles."""
+    position, radius_miles = filters.position, filters.radius_miles
+    box = calculate_bounding_box(position, radius_miles) if radius_miles else _UNLIMITED_BOX
+    near_box = calculate_bounding_box(position, FAR_AWAY_MILES)
+    query_tokens = tokenize_query(filters.query) if filters.query else []
+    return {
+        **position._asdict(),
+        **box._asdict(),
+        **{f"near_{name}": degrees for name, degrees in near_box._asdict().items()},
+        "radius_miles": radius_miles,
+        "min_profit_gbp": filters.min_profit_gbp or _UNLIMITED_LOSS_GBP,
+        "query_tokens": query_tokens,
+        "query_signature": calculate_token_signature(query_tokens),
+        "user_id": filters.user_id,
+        "now": now,
+    }
