@@ -16,7 +16,7 @@ from quidflip.entitlements.allowance import (
     get_remaining_count,
 )
 from quidflip.entitlements.models import Entitlement
-from quidflip.entitlements.service import is_subscriber
+from quidflip.entitlements.service import is_subscriber, lock_entitlement
 
 FREE_RADIUS_MILES = 10
 # Viewed cards beyond this count return as the user swipes the better ones.
@@ -47,12 +47,17 @@ def build_allowance(entitlement: Entitlement, now: datetime) -> Allowance | None
 def load_free_deck(session: Session, user: User, now: datetime) -> FreeDeck:
     """Return the cards that user has viewed but not swiped, and the day's remaining cards."""
     filters = build_free_filters(user)
-    remaining_count = get_remaining_count(user.entitlement, now)
+    # Without the lock, a swipe between the count and the queries would add a card to the deck.
+    remaining_count = get_remaining_count(lock_entitlement(session, user.id), now)
     viewed_rows = list_deck_rows(
         session, replace(filters, subset=CardSubset.VIEWED), now, limit=MAX_VIEWED_CARD_COUNT
     )
     new_rows = list_deck_rows(
-        session, replace(filters, subset=CardSubset.UNVIEWED), now, limit=remaining_count + 1
+        session,
+        replace(filters, subset=CardSubset.UNVIEWED),
+        now,
+        limit=remaining_count + 1,
+        excluded_rows=viewed_rows,
     )
     next_row = new_rows.pop() if len(new_rows) > remaining_count else None
     return FreeDeck(

@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, func
+from sqlalchemy import BigInteger, Uuid, all_, bindparam, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Bundle
 from sqlmodel import Session, col
@@ -33,13 +34,14 @@ BATCH_GROWTH_FACTOR = 4
 
 class DeckRow(NamedTuple):
     sort_key: SortKey
+    repost_key: UUID
     listing: ListingResponse
     valuation: ValuationBase
     is_viewed: bool
     is_unlocked: bool
 
 
-def _build_rows_query() -> Select[int, Listing, ValuationBase, bool, bool]:
+def _build_rows_query() -> Select[int, UUID, Listing, ValuationBase, bool, bool]:
     candidates = (
         func.unnest(bindparam("entry_ids", type_=ARRAY(BigInteger)))
         .table_valued("id", with_ordinality="rank")
@@ -47,8 +49,9 @@ def _build_rows_query() -> Select[int, Listing, ValuationBase, bool, bool]:
     )
     # A bundle has its model's attributes and costs much less to load than a model instance.
     return (
-        Select[int, Listing, ValuationBase, bool, bool](
+        Select[int, UUID, Listing, ValuationBase, bool, bool](
             candidates.c.id,
+            col(DeckEntry.repost_key),
             Bundle("listing", *(getattr(Listing, name) for name in ListingResponse.model_fields)),
             Bundle("valuation", *(getattr(Valuation, name) for name in ValuationBase.model_fields)),
             IS_VIEWED,
@@ -60,6 +63,7 @@ def _build_rows_query() -> Select[int, Listing, ValuationBase, bool, bool]:
         .where(
             # IS TRUE keeps the planner from the token and profit indexes.
             (HAS_QUERY_TOKENS & HAS_MIN_PROFIT).is_(True),
+            col(DeckEntry.repost_key) != all_(bindparam("repost_keys", type_=ARRAY(Uuid))),
             build_visible_condition(bindparam("user_id"), bindparam("now")),
         )
         .order_by(candidates.c.rank)
@@ -81,24 +85,34 @@ def list_deck_rows(
     now: datetime,
     limit: int,
     start_key: SortKey | None = None,
+    excluded_rows: Sequence[DeckRow] = (),
 ) -> list[DeckRow]:
-    """Return the first limit rows after start_key."""
+    """Return the first limit rows after start_key, none a repost of another or of excluded_rows."""
     parameters = build_parameters(filters, now)
     sample = None if filters.subset is CardSubset.VIEWED else count_sample(session, parameters)
     rows: list[DeckRow] = []
     batch_size = FIRST_BATCH_SIZE
-    while len(rows) < limit:
+    while missing_count := limit - len(rows):
         scan = Scan.VIEWS if sample is None else choose_scan(sample, batch_size)
         candidates = list_candidates(session, scan, filters, parameters, start_key, batch_size)
-        # An entry whose score falls between two batches is in both.
-        loaded_ids = {row.sort_key.entry_id for row in rows}
-        new_candidates = [key for key in candidates if key.entry_id not in loaded_ids]
-        rows += _load_rows(session, filters.subset, parameters, new_candidates, limit - len(rows))
-        if len(candidates) < batch_size:
+        parameters["repost_keys"] = [row.repost_key for row in (*excluded_rows, *rows)]
+        loaded_rows = _load_rows(session, filters.subset, parameters, candidates, missing_count)
+        rows += _remove_reposts(loaded_rows)
+        if len(loaded_rows) == missing_count:
+            start_key = loaded_rows[-1].sort_key
+        elif len(candidates) == batch_size:
+            start_key = candidates[-1]
+            batch_size *= BATCH_GROWTH_FACTOR
+        else:
             break
-        start_key = candidates[-1]
-        batch_size *= BATCH_GROWTH_FACTOR
     return rows
+
+
+def _remove_reposts(rows: Sequence[DeckRow]) -> list[DeckRow]:
+    row_by_repost_key: dict[UUID, DeckRow] = {}
+    for row in rows:
+        row_by_repost_key.setdefault(row.repost_key, row)
+    return list(row_by_repost_key.values())
 
 
 def _load_rows(
@@ -118,10 +132,11 @@ def _load_rows(
     return [
         DeckRow(
             key_by_entry_id[entry_id],
+            repost_key,
             ListingResponse.model_validate(listing),
             valuation,
             is_viewed,
             is_unlocked,
         )
-        for entry_id, listing, valuation, is_viewed, is_unlocked in result
+        for entry_id, repost_key, listing, valuation, is_viewed, is_unlocked in result
     ]

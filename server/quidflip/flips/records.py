@@ -36,11 +36,12 @@ def update_flip(
     flip.sqlmodel_update(request.model_dump(exclude_none=True))
     flip.edited_at = now
     today = get_london_date(now)
-    if flip.status is FlipStatus.SOLD:
+    if flip.status is FlipStatus.BOUGHT:
+        flip.bought_on = flip.bought_on or today
+    elif flip.status is FlipStatus.SOLD:
         flip.sold_on = flip.sold_on or today
-    if flip.status in _REQUIRED_AMOUNTS_BY_STATUS and request.bought_on is None:
         # A purchase that was recorded late has the day of recording, which can follow its sale.
-        flip.bought_on = min(flip.bought_on or today, request.sold_on or today)
+        flip.bought_on = request.bought_on or min(flip.bought_on or today, flip.sold_on)
     _validate_amounts(flip)
     _validate_dates(flip, today)
     return load_saved_flip(session, user, flip_id, now)

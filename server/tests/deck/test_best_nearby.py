@@ -126,6 +126,13 @@ def test_repost_of_a_swiped_listing_is_hidden(session, subscriber):
     assert subscriber.list_deck_ids() == [other_card.listing_id]
 
 
+def test_page_holds_only_the_best_of_a_listing_and_its_reposts(session, subscriber):
+    reposts = [{"seller_display": "Ana", "asking_gbp": 100 + index} for index in range(30)]
+    cards = create_deck_cards(session, [*reposts, {"asking_gbp": 150}])
+
+    assert subscriber.list_deck_ids(sort="profit") == list_ids([cards[0], cards[-1]])
+
+
 def test_swiped_listing_stays_hidden_after_an_edit(session, subscriber, free_user):
     card = create_deck_card(session)
     subscriber.swipe_card(card, "left")

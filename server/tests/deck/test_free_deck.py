@@ -46,6 +46,15 @@ def test_opened_card_stays_in_the_deck_and_adds_no_other(session, free_user):
     assert [card["rank"] for card in deck_cards if card["viewed"]] == [2]
 
 
+def test_repost_of_an_opened_card_is_not_offered(session, create_free_user):
+    user = create_free_user(daily_free_viewed=9)
+    card, _ = create_deck_cards(session, [{"seller_display": "Ana"}] * 2)
+
+    user.open_card(card)
+
+    assert user.get_deck()["hasNextFlip"] is False
+
+
 def test_undone_card_returns_at_the_limit(session, create_free_user):
     user = create_free_user(daily_free_viewed=9)
     _, card = create_ranked_cards(session, 2)
