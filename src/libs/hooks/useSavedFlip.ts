@@ -30,5 +30,12 @@ export const useSavedFlip = (savedFlipId: string | null): SavedFlipState => {
         }
       : skipToken,
   });
+
+  if (cachedFlip && query.data && !query.isFetchedAfterMount) {
+    // The list is newer than a detail from an earlier visit, but omits the sales.
+    const { snapshot } =
+      cachedFlip.locked === query.data.locked ? query.data : cachedFlip;
+    return { savedFlip: { ...cachedFlip, snapshot }, query };
+  }
   return { savedFlip: query.data ?? cachedFlip, query };
 };
