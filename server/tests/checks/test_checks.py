@@ -48,6 +48,14 @@ def test_two_sales_are_too_few(client, session):
     assert (check["valuation"], check["noCardReason"]) == (None, "too_few_sales")
 
 
+def test_vague_title_gets_words_that_complete_it(client, session):
+    create_sales(session)
+
+    suggested_words = post_check(client, "iPhone").json()["suggestedWords"]
+
+    assert post_check(client, f"iPhone {suggested_words[0]}").json()["valuation"] is not None
+
+
 @pytest.mark.parametrize(
     ("title", "asking_gbp"), [(" a ", 1), ("a" * 121, 1), ("PS5", -1), ("PS5", 1.005)]
 )
