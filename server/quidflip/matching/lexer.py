@@ -1,9 +1,10 @@
 """Reads text into terms: vocabulary phrases, aliases and model codes."""
 
 from collections.abc import Iterator, Mapping
+from functools import lru_cache
 
 from quidflip.matching.lexicon import LEXICON
-from quidflip.matching.scanner import is_numbered_word, scan_words
+from quidflip.matching.scanner import TITLE_CACHE_SIZE, is_numbered_word, scan_words
 from quidflip.matching.terms import SEPARATOR, Role, Term, Terms, get_term
 from quidflip.matching.vocabulary_files import ALIASES
 from quidflip.matching.word_classes import classify_word
@@ -22,7 +23,7 @@ class _PhraseTable:
         self._terms_by_key = terms_by_key
         self._prefixes = {key[:length] for key in terms_by_key for length in range(1, len(key))}
 
-    def read_phrases(self, words: list[str]) -> Iterator[tuple[str, Term]]:
+    def read_phrases(self, words: tuple[str, ...]) -> Iterator[tuple[str, Term]]:
         """Yield the longest phrase at each position, as its typed form and its term."""
         index = 0
         while index < len(words):
@@ -49,13 +50,10 @@ def _build_phrase_table() -> _PhraseTable:
 _PHRASE_TABLE = _build_phrase_table()
 
 
+@lru_cache(TITLE_CACHE_SIZE)
 def read_terms(text: str) -> Terms:
     """Return the terms of text, in order."""
-    return convert_words(scan_words(text))
-
-
-def convert_words(words: list[str]) -> Terms:
-    """Return the terms for the output of scan_words."""
+    words = scan_words(text)
     terms = _join_codes(list(_PHRASE_TABLE.read_phrases(words)))
     if "+" in words or "plus" in words:
         return tuple(_resolve_plus(terms, index) for index in range(len(terms)))

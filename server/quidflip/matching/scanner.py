@@ -9,7 +9,8 @@ from quidflip.matching.terms import FAMILY_ROLES, Role
 from quidflip.matching.vocabulary_files import DETAILS
 
 MAX_TEXT_LENGTH = 300
-WORD_CACHE_SIZE = 50_000
+TITLE_CACHE_SIZE = 12_000
+WORD_CACHE_SIZE = 30_000
 MIN_STANDALONE_WORD_LENGTH = 4
 
 SEPARATOR_WORD = ","
@@ -82,9 +83,10 @@ _NUMBERED_WORD_PATTERN = re.compile(r"[a-z][aeiou][a-z]\d\d?s?")
 _PIECE_PATTERN = re.compile(r"\d+|\D+")
 
 
-def scan_words(text: str) -> list[str]:
+@lru_cache(TITLE_CACHE_SIZE)
+def scan_words(text: str) -> tuple[str, ...]:
     """Return the words of text in lower case, with "128 GB" as "128gb" and "Mk II" as "gen:ii"."""
-    text = _normalise_characters(" ".join(text.split())[:MAX_TEXT_LENGTH])
+    text = " ".join(_normalise_characters(text).split())[:MAX_TEXT_LENGTH]
     words: list[str] = []
     for match in _WORD_PATTERN.finditer(text):
         if match.lastgroup is None:
@@ -94,7 +96,7 @@ def scan_words(text: str) -> list[str]:
             first_group = _WORD_PATTERN.groupindex[match.lastgroup]
             values = match.groups()[first_group : first_group + pattern.groups]
             words.extend(template.format(*values).split())
-    return words
+    return tuple(words)
 
 
 def is_numbered_word(text: str) -> bool:

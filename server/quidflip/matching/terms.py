@@ -66,6 +66,7 @@ class Term:
 Terms = tuple[Term, ...]
 
 SEPARATOR = Term(",", Role.SEPARATOR)
+FILLER = Term("", Role.FILLER)
 
 
 def get_term(terms: Terms, index: int) -> Term:

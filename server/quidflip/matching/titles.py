@@ -1,19 +1,19 @@
 """Parses a title into what identifies its product and the kind of offer that it makes."""
 
-from dataclasses import dataclass
 from functools import lru_cache
+from itertools import groupby
+from typing import NamedTuple
 
 from quidflip.matching.details import Details, is_option, read_details
 from quidflip.matching.lexer import read_terms
 from quidflip.matching.names import Name, read_name
 from quidflip.matching.offers import Offer, OfferKind
 from quidflip.matching.product_identity import Product, build_product, select_makers
+from quidflip.matching.scanner import TITLE_CACHE_SIZE
 from quidflip.matching.software import SOFTWARE_CATEGORIES, identify_software, read_software_name
 from quidflip.matching.subjects import read_offer
-from quidflip.matching.terms import MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
+from quidflip.matching.terms import FILLER, MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
 from quidflip.matching.vocabulary_files import ACCESSORY_CATEGORY, UNKNOWN_CATEGORY
-
-TITLE_CACHE_SIZE = 20_000
 
 _MENTION_ROLES = WORD_ROLES | MODEL_ROLES | {Role.COLOUR, Role.MARKER, Role.BRAND, Role.NOUN}
 _WORDING_ROLES = _MENTION_ROLES | {Role.FILLER, Role.ACCESSORY}
@@ -22,35 +22,40 @@ _SPARE_ROLES = frozenset({Role.ACCESSORY, Role.FITTED_PART, Role.PART})
 _NAMED_DIMENSIONS = frozenset({"capacity", "year", "aperture", "length", "volume", "screen"})
 
 
-@dataclass(frozen=True, slots=True)
-class ParsedTitle:
+class ParsedTitle(NamedTuple):
     product: Product
     details: Details
     conditions: frozenset[Role]
-    mentions: tuple[str, ...]  # Every word about the subject, whether or not it is in the name.
-    wording: frozenset[str]  # mentions, with the sales talk and the extras.
     category: str
     display_name: str
+    mentions: tuple[str, ...]  # Every word about the subject, whether or not it is in the name.
+    wording: frozenset[str] = frozenset()  # mentions, with the sales talk and the extras.
 
 
 @lru_cache(TITLE_CACHE_SIZE)
 def parse_title(title: str) -> ParsedTitle:
     terms = read_terms(title)
+    wording = frozenset(term.text for term in terms if term.role in _WORDING_ROLES and term.text)
+    # Titles that differ only in their sales talk share the rest of the work.
+    masked_terms = (FILLER if term.role is Role.FILLER else term for term in terms)
+    return _parse_terms(tuple(term for term, _ in groupby(masked_terms)))._replace(wording=wording)
+
+
+@lru_cache(TITLE_CACHE_SIZE)
+def _parse_terms(terms: Terms) -> ParsedTitle:
     offer = identify_software(read_offer(terms))
     is_software = offer.category_name in SOFTWARE_CATEGORIES
     name = read_software_name(offer) if is_software else read_name(offer)
     details = _build_details(offer, name)
     product = build_product(offer, name, details)
+    mentions = (term.text for term in offer.subject if term.role in _MENTION_ROLES)
     return ParsedTitle(
         product=product,
         details=details,
         conditions=_list_conditions(terms),
-        mentions=tuple(
-            dict.fromkeys(term.text for term in offer.subject if term.role in _MENTION_ROLES)
-        ),
-        wording=frozenset(term.text for term in terms if term.role in _WORDING_ROLES and term.text),
         category=_get_category(product),
         display_name=_build_display_name(offer, name, details),
+        mentions=tuple(dict.fromkeys(mentions)),
     )
 
 

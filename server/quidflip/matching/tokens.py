@@ -3,10 +3,11 @@
 import re
 from functools import lru_cache
 
-from quidflip.matching.lexer import convert_words, read_terms
+from quidflip.matching.lexer import read_terms
 from quidflip.matching.lexicon import LEXICON, build_phrase_key
 from quidflip.matching.scanner import WORD_CACHE_SIZE, scan_words
 from quidflip.matching.terms import MAKER_ROLES, Role, Term
+from quidflip.matching.vocabulary_files import CATEGORIES, get_entry_text
 from quidflip.matching.word_classes import classify_word
 
 _UNINDEXED_ROLES = frozenset({Role.SEPARATOR, Role.STOP, Role.WITH, Role.AND, Role.OR, Role.FOR})
@@ -19,7 +20,7 @@ def tokenize_title(title: str) -> list[str]:
     # The words are indexed singly too, so that "table" finds "table saw".
     word_terms = (LEXICON.get(word) or classify_word(word) for word in words if word.isalpha())
     tokens: set[str] = set()
-    for term in {*convert_words(words), *word_terms}:
+    for term in {*read_terms(title), *word_terms}:
         tokens.update(_list_term_tokens(term))
     return sorted(tokens)
 
@@ -70,6 +71,10 @@ def _list_term_tokens(term: Term) -> frozenset[str]:
     tokens = {" ".join(words[: length + 1]) for length in range(len(words))}
     if term.brand:
         tokens.add(term.brand)
+    if term.role is Role.LINE and term.brand:
+        tokens.update(
+            map(get_entry_text, CATEGORIES[term.categories[0]].series.get(term.brand, ()))
+        )
     if term.role is Role.CODE and (stem := _CODE_STEM_PATTERN.match(term.text)):
         tokens.update(part for part in stem.groups() if len(part) >= 3)
         if len(stem[2]) >= 3:

@@ -9,7 +9,7 @@ from rapidfuzz.distance import OSA
 
 from quidflip.matching.lexicon import LEXICON, UNITS
 from quidflip.matching.scanner import IGNORED_WORD, SEPARATOR_WORD, WORD_CACHE_SIZE
-from quidflip.matching.terms import MAKER_ROLES, SEPARATOR, Role, Term
+from quidflip.matching.terms import FILLER, MAKER_ROLES, SEPARATOR, Role, Term
 
 MIN_PLURAL_LENGTH = 4
 # Shorter words are too often one edit away from an unrelated word.
@@ -24,7 +24,7 @@ _ROMAN_VALUES = {
 }
 _PUNCTUATION_TERMS = {
     SEPARATOR_WORD: SEPARATOR,
-    IGNORED_WORD: Term("", Role.FILLER),
+    IGNORED_WORD: FILLER,
     "+": Term("+", Role.AND),
 }
 _MEASURE_PATTERN = re.compile(rf"(?!\d{{4}}[a-z]$)(\d+(?:\.\d+)?)({'|'.join(UNITS)})")
