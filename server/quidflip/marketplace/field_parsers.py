@@ -1,6 +1,7 @@
 """Amounts and dates as people and spreadsheets write them."""
 
 import re
+import unicodedata
 from datetime import date, datetime, timedelta, timezone, tzinfo
 from decimal import Decimal
 from functools import lru_cache
@@ -38,7 +39,7 @@ _DEFAULT_DATES = (datetime(2000, 1, 1, tzinfo=LONDON), datetime(2004, 3, 3, tzin
 
 def parse_amount(text: str) -> Decimal:
     """Parse an amount in pounds, such as "£1,250.00", "£80 ono" or "Free"."""
-    normalized_text = " ".join(text.lower().split())
+    normalized_text = " ".join(unicodedata.normalize("NFKC", text).lower().split())
     if _FREE_PATTERN.fullmatch(normalized_text):
         return Decimal("0.00")
     if _OTHER_CURRENCY_PATTERN.search(normalized_text):
@@ -82,6 +83,8 @@ def parse_date(text: str) -> date:
 
 
 def _parse_written_timestamp(text: str) -> datetime:
+    if text.replace(".", "", 1).isdigit():
+        raise ValueError("must be a date, not a number; format the column as dates")
     is_day_first = not _YEAR_FIRST_PATTERN.match(text)
     date_numbers = get_leading_date_numbers(text)
     if is_day_first and date_numbers and date_numbers[1] > MONTH_COUNT:

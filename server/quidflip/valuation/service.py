@@ -10,7 +10,7 @@ from sqlmodel import Session, col, select
 
 from quidflip.bulk import is_any_of
 from quidflip.clock import LONDON, get_london_date
-from quidflip.marketplace.models import Listing
+from quidflip.marketplace.models import Listing, PendingReason
 from quidflip.marketplace.service import mark_listings_outdated
 from quidflip.matching.results import NoMatch
 from quidflip.valuation.batch import value_batch
@@ -23,7 +23,7 @@ from quidflip.valuation.responses import build_valuation_response
 from quidflip.valuation.schemas import ValuationResponse
 from quidflip.valuation.storage import store_batch
 
-BATCH_SIZE = 1_000
+BATCH_SIZE = 2_000
 MAX_VALUATION_AGE = timedelta(hours=24)
 
 _IS_PENDING = col(Listing.pending_reason).is_not(None)
@@ -56,6 +56,9 @@ def get_current_valuation(session: Session, listing_id: str) -> Valuation | None
 
 def refresh_valuation(session: Session, listing: Listing, now: datetime) -> Valuation | None:
     """Return the current valuation, recomputed first if pending or older than 24 hours."""
+    if listing.pending_reason is PendingReason.CHANGED:
+        # The stored figures are wrong, so wait for a worker that may be replacing them.
+        session.refresh(listing, with_for_update={"key_share": True})
     valuation = get_current_valuation(session, listing.id)
     is_stale = valuation is not None and now - valuation.computed_at > MAX_VALUATION_AGE
     if listing.pending_reason is None and not is_stale:

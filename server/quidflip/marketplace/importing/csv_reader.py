@@ -12,6 +12,8 @@ from typing import TextIO
 DELIMITERS = ",;\t|"
 MAX_HEADER_SEARCH_LINES = 30
 
+_SPLIT_AMOUNT_PATTERN = re.compile(r"(?:^|\0)£?\d{1,3}\0\d{3}(?:\.\d\d)?(?: ono)?\0")
+
 
 class InvalidFileError(Exception):
     """The file as a whole cannot be read safely."""
@@ -107,7 +109,10 @@ def _read_data_rows(csv_file: TextIO, header: _Header) -> Iterator[CsvRow]:
 
 def _build_row(row_number: int, cells: list[str], header: _Header) -> CsvRow:
     column_count = len(header.names)
-    if "".join(cells[column_count:]).strip():
+    # Empty surplus cells are harmless, unless an unquoted "1,250" has pushed one out.
+    if len(cells) > column_count and (
+        "".join(cells[column_count:]).strip() or _SPLIT_AMOUNT_PATTERN.search("\0".join(cells))
+    ):
         return CsvRow(
             row_number,
             {},

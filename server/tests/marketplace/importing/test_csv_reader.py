@@ -31,6 +31,7 @@ def read_rows(tmp_path):
         pytest.param("notes," + HEADER + "boxed," + ROW, id="extra column"),
         pytest.param(HEADER + "\n,,\n" + ROW + "\n", id="empty rows"),
         pytest.param("January sales; by title\n\n" + HEADER + ROW, id="title above the header"),
+        pytest.param(HEADER + ROW.replace("\n", ",\n"), id="trailing delimiter"),
         pytest.param(HEADER + ROW + HEADER, id="repeated header"),
     ],
 )
@@ -56,6 +57,12 @@ def test_unquoted_thousands_separator_is_a_row_error(read_rows):
     [row] = read_rows("title,soldAt,priceGBP\nMacBook,2027-01-02,£1,250\n")
 
     assert row.error == "must have 3 values, got 4; quote any value that contains ','"
+
+
+def test_unquoted_thousands_separator_before_an_empty_column_is_a_row_error(read_rows):
+    [row] = read_rows("title,soldAt,priceGBP,condition\nMacBook,2027-01-02,£1,250,\n")
+
+    assert row.error.startswith("must have 4 values, got 5")
 
 
 @pytest.mark.parametrize("encoding", ["cp1252", "utf-16"])
