@@ -118,7 +118,7 @@ export const updateDeckCard = (
   }
 };
 
-/** Removes a card that was saved without a swipe. */
+/** Removes a card that has left the deck without a swipe. */
 export const removeDeckCard = (
   queryClient: QueryClient,
   listingId: string,
@@ -128,6 +128,7 @@ export const removeDeckCard = (
     isViewed: true,
     replaceCard: () => null,
   });
+  queryClient.invalidateQueries({ queryKey: queryKeys.decks });
 };
 
 /** Returns an undone card to the deck on screen, which may have been fetched without it. */

@@ -35,5 +35,6 @@ export const flushPendingChanges = async (
     flushPurchases(scope, storage),
     scope.swipeQueue.flush(),
   ]);
-  return results.every(Boolean);
+  const { deferredSaves } = scope.swipeQueue.getState();
+  return results.every(Boolean) && deferredSaves.length === 0;
 };

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   buildSubscriber,
   createFakeServices,
   getRequestBodies,
@@ -71,6 +72,19 @@ describe('revoked permission', () => {
 });
 
 describe('return to the foreground', () => {
+  const returnAfterFiveMinutes = async () => {
+    await advanceTime(300_000);
+    await returnToForeground();
+  };
+
+  test('from a dismissed location dialog does not read the position again', async () => {
+    const location = await renderWithDeviceLocation();
+
+    await returnToForeground();
+
+    expect(location.getCurrentPosition).toHaveBeenCalledTimes(1);
+  });
+
   test('sends a changed position', async () => {
     const location = await renderWithDeviceLocation();
     location.getCurrentPosition.mockResolvedValue(LEEDS_POSITION);
@@ -78,7 +92,7 @@ describe('return to the foreground', () => {
       .onPut('/account/location')
       .reply(200, buildDeviceAccount(LEEDS_POSITION));
 
-    await returnToForeground();
+    await returnAfterFiveMinutes();
 
     expect(getRequestBodies('put', '/account/location')).toEqual([
       LEEDS_POSITION,
@@ -92,7 +106,7 @@ describe('return to the foreground', () => {
       lat: 51.5013,
     });
 
-    await returnToForeground();
+    await returnAfterFiveMinutes();
 
     expect(mockApi.history.put).toEqual([]);
   });
@@ -101,7 +115,7 @@ describe('return to the foreground', () => {
     const location = await renderWithDeviceLocation();
     location.getCurrentPosition.mockRejectedValue(new Error('timeout'));
 
-    await returnToForeground();
+    await returnAfterFiveMinutes();
 
     expect(getTopTitle()).toBe('Item 1');
   });
@@ -111,7 +125,7 @@ describe('return to the foreground', () => {
     services.location.checkPermission.mockResolvedValue('granted');
     await renderApp({ services, account: buildSubscriber() });
 
-    await returnToForeground();
+    await returnAfterFiveMinutes();
 
     expect(services.location.getCurrentPosition).not.toHaveBeenCalled();
   });

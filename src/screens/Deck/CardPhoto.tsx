@@ -12,12 +12,16 @@ import { formatAge } from '../../libs/utils/date.utils';
 import { formatDistance } from '../../libs/utils/distance.utils';
 import { MAX_CARD_FONT_SCALE } from './useCardLayout';
 
-// The stop under the first line keeps white text at 4.5:1 on a white photo.
+// The scrim reaches 0.55 at the title, which keeps white text at 4.5:1 on a white photo.
+const TITLE_OFFSET = 0.6;
 const SCRIM_STOPS = [
   { offset: 0, opacity: 0 },
-  { offset: 0.15, opacity: 0.12 },
-  { offset: 0.4, opacity: 0.55 },
-  { offset: 1, opacity: 0.8 },
+  { offset: 0.1, opacity: 0.03 },
+  { offset: 0.2, opacity: 0.1 },
+  { offset: 0.35, opacity: 0.27 },
+  { offset: TITLE_OFFSET, opacity: 0.55 },
+  { offset: 0.8, opacity: 0.7 },
+  { offset: 1, opacity: 0.78 },
 ];
 // A shorter photo has room for one row of chips above the title.
 const MIN_WRAPPED_CHIPS_HEIGHT = 200;
@@ -31,6 +35,7 @@ export const CardPhoto = ({ card }: CardPhotoProps) => {
   const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
   const gradientId = useId();
+  const scrimHeight = isCompact ? 80 : 150;
   const [isShort, setIsShort] = useState(false);
   const issues =
     isShort && valuation.issues.length > 2
@@ -51,11 +56,24 @@ export const CardPhoto = ({ card }: CardPhotoProps) => {
         iconSize={isCompact ? 44 : 88}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.caption, isCompact && styles.compactCaption]}>
+      <View
+        style={[
+          styles.caption,
+          isCompact && styles.compactCaption,
+          { paddingTop: scrimHeight * TITLE_OFFSET },
+        ]}
+      >
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%">
             <Defs>
-              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <LinearGradient
+                id={gradientId}
+                gradientUnits="userSpaceOnUse"
+                x1={0}
+                y1={0}
+                x2={0}
+                y2={scrimHeight}
+              >
                 {SCRIM_STOPS.map(({ offset, opacity }) => (
                   <Stop
                     key={offset}
@@ -106,13 +124,13 @@ const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   caption: {
     gap: 2,
-    paddingTop: 56,
+
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   compactCaption: {
     gap: 0,
-    paddingTop: 40,
+
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.md,
   },

@@ -11,6 +11,7 @@ import { queryKeys } from '../../services/query-keys';
 import type { TabScreenProps } from '../../types/navigation.types';
 import { DeckContent } from './DeckContent';
 import { FilterPills } from './FilterPills';
+import { useAndroidBack } from './useAndroidBack';
 import { useDeck } from './useDeck';
 import { useDeckSelection } from './useDeckSelection';
 
@@ -28,6 +29,8 @@ export const DeckScreen = ({ navigation, route }: TabScreenProps<'Deck'>) => {
     () => navigation.setParams({ searchId: undefined }),
     [navigation],
   );
+
+  useAndroidBack(isSearch ? handleCloseSearch : undefined);
 
   useEffect(() => {
     if (isSearchDeleted) {

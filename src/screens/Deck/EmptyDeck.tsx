@@ -65,7 +65,7 @@ export const EmptyDeck = ({
       <StateView
         icon="compass-outline"
         title="Finding flips near you"
-        message="We're comparing local listings with recent sales. Cards appear as soon as they're ready."
+        message="We're comparing local listings with recent sales. This won't take long."
       >
         <ActivityIndicator
           aria-hidden

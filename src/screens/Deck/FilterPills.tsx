@@ -33,6 +33,8 @@ export const FilterPills = ({
 }: FilterPillsProps) => {
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
+  const anyProfitLabel = isNarrow ? 'Any' : 'Any profit';
+
   const renderPill = (name: string, label: string, icon: IconName) => (
     <Chip
       label={label}
@@ -63,7 +65,7 @@ export const FilterPills = ({
               'Minimum profit',
               filters.minProfitGBP > 0
                 ? `${formatPrice(filters.minProfitGBP)}+`
-                : 'Any profit',
+                : anyProfitLabel,
               'trending-up',
             )}
         </>

@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   buildAccount,
   buildCards,
   buildDeck,
   buildErrorBody,
+  flushUpdates,
   mockApi,
   returnToForeground,
 } from '../../support';
@@ -107,6 +109,23 @@ describe('running search', () => {
       screen.getByRole('heading', { name: 'Best nearby' }),
     ).toBeOnTheScreen();
     expect(getDeckRequests().at(-1)).toEqual({});
+  });
+
+  test("closes on Android's back action", async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { navigationRef, getCurrentRoute } = await renderDeck();
+    act(() => navigationRef.setParams({ searchId: 'search-1' }));
+    const handleBack = addListener.mock.lastCall![1] as () => boolean;
+
+    await act(async () => handleBack());
+    await flushUpdates();
+    platform.restore();
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Deck',
+      params: { searchId: undefined },
+    });
   });
 
   test('closes when the search has been deleted', async () => {
