@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, useTheme } from '../libs/theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 
@@ -44,7 +45,11 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
     <Animated.View
       style={[
         styles.sheet,
-        { backgroundColor: colors.background, paddingBottom: insets.bottom },
+        {
+          backgroundColor: colors.background,
+          boxShadow: `0 -1px 0 ${colors.border}`,
+          paddingBottom: insets.bottom,
+        },
         slideStyle,
       ]}
     >
@@ -54,13 +59,7 @@ const Sheet = ({ title, onClose, children, footer }: SheetProps) => {
         </AppText>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-const MAX_SCALE = 1.15;
+const MAX_SCALE = 1.05;
 
 interface IllustrationFrameProps {
   label: string;

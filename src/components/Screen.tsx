@@ -2,7 +2,6 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   type StyleProp,
   StyleSheet,
   View,
@@ -11,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '../libs/theme';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   children: ReactNode;
@@ -52,12 +52,9 @@ export const Screen = ({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, contentStyle]}
-          >
+          <FormScrollView contentStyle={[styles.scrollContent, contentStyle]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
@@ -80,7 +77,6 @@ export const Screen = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: {
-    flexGrow: 1,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xl,

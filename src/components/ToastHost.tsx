@@ -65,7 +65,7 @@ export const ToastHost = () => {
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + HEADER_HEIGHT}
+      topOffset={insets.top + HEADER_HEIGHT - spacing.xs}
       onShow={({ type, text1 }) => {
         visibleToastRef.current = { type, text1 };
       }}
@@ -77,11 +77,12 @@ export const ToastHost = () => {
 };
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '90%' },
+  container: { width: '100%', paddingHorizontal: spacing.md },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: 48,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.panel,

@@ -42,5 +42,5 @@ export const SortPicker = ({ value, onChange }: SortPickerProps) => (
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  option: { flexGrow: 1, minWidth: '30%' },
+  option: { flexGrow: 1, minWidth: '32%' },
 });

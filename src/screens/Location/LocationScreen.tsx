@@ -56,9 +56,7 @@ export const LocationScreen = ({
       ) : (
         <Header onSettings={() => navigation.navigate('Settings')} />
       )}
-      {isOffline && (
-        <OfflineBanner message="You're offline. Connect to set your location." />
-      )}
+      {isOffline && <OfflineBanner message="Offline — connect to continue" />}
     </>
   );
 

@@ -76,7 +76,7 @@ export const NearbyIllustration = () => {
             styles.label,
             position,
             cardShadow,
-            { backgroundColor: colors.card },
+            { backgroundColor: colors.background, borderColor: colors.border },
           ]}
         >
           <AppText variant="bodyStrong" color="profit" allowFontScaling={false}>
@@ -91,6 +91,7 @@ export const NearbyIllustration = () => {
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
+    borderWidth: 1,
     paddingVertical: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner } from '../../components/Banner';
@@ -53,7 +53,8 @@ export const PostcodeForm = ({
 
   const handleSave = handleSubmit(({ postcode }) => {
     if (!update.isPending) {
-      update.mutate(postcode);
+      // The keyboard would cover the error banner.
+      update.mutate(postcode, { onError: () => Keyboard.dismiss() });
     }
   });
 

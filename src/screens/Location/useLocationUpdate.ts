@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { setLocation, type SetLocationData } from '../../api';
 import { useApiClient } from '../../libs/hooks/useApiClient';
@@ -16,11 +16,15 @@ interface LocationUpdateOptions {
   onDeviceFailure: () => void;
 }
 
-/** The two mutations that set the account's location. */
+interface LocationUpdates {
+  deviceUpdate: UseMutationResult<DeviceLocationOutcome, Error, void>;
+  postcodeUpdate: UseMutationResult<void, Error, string>;
+}
+
 export const useLocationUpdate = ({
   onSaved,
   onDeviceFailure,
-}: LocationUpdateOptions) => {
+}: LocationUpdateOptions): LocationUpdates => {
   const client = useApiClient();
   const { location } = useServices();
   const { setAccount } = useSetAccount();

@@ -33,7 +33,7 @@ const PAGES = [
     Illustration: SwipeIllustration,
     title: 'Right to save, left to skip',
     message:
-      'The best flips near you come first. Save one and your message to the seller is ready.',
+      'The best flips nearby come first, with a message ready for the seller.',
   },
   {
     Illustration: EstimateIllustration,

@@ -58,7 +58,6 @@ export const PaywallFooter = ({
           color="textSecondary"
           align="center"
           maxFontSizeMultiplier={MAX_TERMS_FONT_SCALE}
-          style={styles.terms}
         >
           {formatRenewalTerms(plan)}
         </AppText>
@@ -69,6 +68,4 @@ export const PaywallFooter = ({
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm },
-  // Two lines, so that the button stays still when the plan changes.
-  terms: { alignSelf: 'center', minHeight: 36, maxWidth: 270 },
 });

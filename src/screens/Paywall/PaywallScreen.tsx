@@ -98,7 +98,7 @@ export const PaywallScreen = ({
         <>
           <Header onClose={navigation.goBack} />
           {isOffline && plan && (
-            <OfflineBanner message="You're offline. Connect to buy." />
+            <OfflineBanner message="Offline — connect to buy" />
           )}
         </>
       }

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PRESSED_OPACITY, radii, spacing, useTheme } from '../../libs/theme';
+import { PRESSED_OPACITY, radii, useTheme } from '../../libs/theme';
 import { formatMoney } from '../../libs/utils/money.utils';
 import type { Product } from '../../services/billing.types';
 import { formatRenewalTerms } from './paywall-text';

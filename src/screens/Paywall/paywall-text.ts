@@ -41,7 +41,7 @@ export const formatRenewalTerms = (plan: Product): string => {
   const charge = plan.trialDays
     ? `Free for ${plan.trialDays} days, then ${price}`
     : price;
-  return `${charge}. Renews until you cancel.`;
+  return `${charge}.\nRenews until you cancel.`;
 };
 
 const REFUSAL_MESSAGES_BY_CODE = {
@@ -57,7 +57,7 @@ export const getPurchaseErrorMessage = (error: unknown): string => {
   }
   return isReceiptRefusal(error)
     ? getErrorMessage(error, REFUSAL_MESSAGES_BY_CODE)
-    : "Your purchase is saved, but we couldn't confirm it yet. You won't pay twice.";
+    : "We couldn't confirm your purchase yet. You won't pay twice.";
 };
 
 export const getRestoreErrorMessage = (error: unknown): string =>

@@ -1,15 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DeleteSearchDialog } from '../../components/DeleteSearchDialog';
 import { ErrorText } from '../../components/ErrorText';
 import { FilterFields } from '../../components/filters/FilterFields';
+import { FormExitGuard } from '../../components/FormExitGuard';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -39,12 +38,6 @@ const MESSAGES_BY_CODE = {
   not_found: 'This search has been deleted.',
 };
 
-type EditorStep =
-  | 'editing'
-  | 'confirming_discard'
-  | 'confirming_delete'
-  | 'done';
-
 export const SearchEditorScreen = ({
   navigation,
   route,
@@ -52,7 +45,8 @@ export const SearchEditorScreen = ({
   const search = route.params?.search;
   const { account } = useAccount();
   const save = useSaveSearch();
-  const [step, setStep] = useState<EditorStep>('editing');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [isDone, setIsDone] = useState(false);
   const form = useForm({
     resolver: zodResolver(searchSchema),
     defaultValues: {
@@ -68,17 +62,6 @@ export const SearchEditorScreen = ({
   });
   const query = useController({ control: form.control, name: 'query' });
 
-  usePreventRemove(form.formState.isDirty && step !== 'done', () =>
-    setStep('confirming_discard'),
-  );
-
-  // Runs after the render that lifts usePreventRemove.
-  useEffect(() => {
-    if (step === 'done') {
-      navigation.goBack();
-    }
-  }, [navigation, step]);
-
   const handleSave = form.handleSubmit(values =>
     save.mutate(
       {
@@ -88,7 +71,7 @@ export const SearchEditorScreen = ({
       {
         onSuccess: () => {
           showToast('success', 'Search saved');
-          setStep('done');
+          setIsDone(true);
         },
         onError: error => {
           const isQueryError = getErrorCode(error) === 'invalid_search_query';
@@ -115,7 +98,7 @@ export const SearchEditorScreen = ({
                 icon="trash-outline"
                 label="Delete search"
                 color="loss"
-                onPress={() => setStep('confirming_delete')}
+                onPress={() => setIsDeleting(true)}
               />
             )
           }
@@ -152,21 +135,12 @@ export const SearchEditorScreen = ({
       <FormProvider {...form}>
         <FilterFields minProfitHint="At £0 you also see listings that lose money." />
       </FormProvider>
-      <ConfirmDialog
-        visible={step === 'confirming_discard'}
-        destructive
-        title="Discard your changes?"
-        message="What you've entered hasn't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={() => setStep('done')}
-        onCancel={() => setStep('editing')}
-      />
-      {search && step === 'confirming_delete' && (
+      <FormExitGuard isDirty={form.formState.isDirty} isDone={isDone} />
+      {search && isDeleting && !isDone && (
         <DeleteSearchDialog
           search={search}
-          onDeleted={() => setStep('done')}
-          onCancel={() => setStep('editing')}
+          onDeleted={() => setIsDone(true)}
+          onCancel={() => setIsDeleting(false)}
         />
       )}
     </Screen>

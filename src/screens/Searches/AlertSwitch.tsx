@@ -1,10 +1,15 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import type { SearchResponse } from '../../api';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useSaveSearch } from '../../libs/hooks/useSearches';
-import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../libs/theme';
+import {
+  MIN_TOUCH_SIZE,
+  PRESSED_OPACITY,
+  spacing,
+  useTheme,
+} from '../../libs/theme';
 import { getErrorMessage } from '../../libs/utils/error.utils';
 import { showToast } from '../../libs/utils/toast.utils';
 
@@ -19,7 +24,8 @@ export const AlertSwitch = ({ search }: AlertSwitchProps) => {
     ? update.variables.body.alertsEnabled
     : search.alertsEnabled;
 
-  const handleChange = (alertsEnabled: boolean) => {
+  const handleToggle = () => {
+    const alertsEnabled = !search.alertsEnabled;
     const { id, query, radiusMiles, minProfitGBP, sort } = search;
     update.mutate(
       {
@@ -38,31 +44,36 @@ export const AlertSwitch = ({ search }: AlertSwitchProps) => {
   };
 
   return (
-    <View style={styles.row}>
+    <Pressable
+      role="switch"
+      aria-label={`Email alerts for ${search.query}`}
+      aria-checked={isEnabled}
+      disabled={update.isPending}
+      onPress={handleToggle}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
       <Icon
         name={isEnabled ? 'notifications' : 'notifications-outline'}
         size={18}
         color={isEnabled ? 'text' : 'textSecondary'}
       />
       <AppText
-        aria-hidden
         variant="subhead"
         color={isEnabled ? 'text' : 'textSecondary'}
         style={styles.label}
       >
         Email alerts
       </AppText>
-      <Switch
-        aria-label={`Email alerts for ${search.query}`}
-        value={isEnabled}
-        disabled={update.isPending}
-        hitSlop={spacing.md}
-        thumbColor={colors.switchThumb}
-        trackColor={{ false: colors.controlOutline, true: colors.accent }}
-        ios_backgroundColor={colors.controlOutline}
-        onValueChange={handleChange}
-      />
-    </View>
+      {/* The whole row is the touch target; the Switch only shows its state. */}
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={isEnabled}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.controlOutline, true: colors.accent }}
+          ios_backgroundColor={colors.controlOutline}
+        />
+      </View>
+    </Pressable>
   );
 };
 
@@ -73,5 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
   },
+  pressed: { opacity: PRESSED_OPACITY },
   label: { flex: 1 },
+  indicator: { pointerEvents: 'none' },
 });

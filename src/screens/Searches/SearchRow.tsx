@@ -5,10 +5,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Divider } from '../../components/Divider';
+import { ProfitText } from '../../components/flip/ProfitText';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { spacing } from '../../libs/theme';
-import { formatProfit } from '../../libs/utils/money.utils';
 import { AlertSwitch } from './AlertSwitch';
 import { formatNewCount, formatSearchSummary } from './search-summary';
 
@@ -44,14 +44,7 @@ export const SearchRow = ({ search, onEdit, onRun }: SearchRowProps) => {
           </AppText>
         ) : (
           <AppText variant="subhead" style={styles.fill}>
-            Best now{' '}
-            <AppText
-              variant="subheadStrong"
-              color={bestProfitGBP > 0 ? 'profit' : 'loss'}
-              tabular
-            >
-              {formatProfit(bestProfitGBP)}
-            </AppText>
+            Best now <ProfitText profitGBP={bestProfitGBP} />
           </AppText>
         )}
         <IconButton

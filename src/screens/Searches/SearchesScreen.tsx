@@ -5,17 +5,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { SearchResponse } from '../../api';
 import { Button } from '../../components/Button';
 import { DeleteSearchDialog } from '../../components/DeleteSearchDialog';
-import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
 import { LockedView } from '../../components/LockedView';
-import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
+import { StaleDataBanner } from '../../components/StaleDataBanner';
 import { StateView } from '../../components/StateView';
 import { useAccount } from '../../libs/hooks/useAccount';
-import { useIsOffline } from '../../libs/hooks/useIsOffline';
 import { useSearches } from '../../libs/hooks/useSearches';
 import { spacing } from '../../libs/theme';
-import { getErrorMessage } from '../../libs/utils/error.utils';
 import type { TabScreenProps } from '../../types/navigation.types';
 import { PausedSearchRow } from './PausedSearchRow';
 import { SearchesSkeleton } from './SearchesSkeleton';
@@ -30,8 +28,8 @@ const BENEFITS = [
 
 export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
   const { account, isSubscriber } = useAccount();
-  const isOffline = useIsOffline();
-  const { data: searches, error, isFetching, refetch } = useSearches();
+  const query = useSearches();
+  const { data: searches, refetch } = query;
   const [searchToDelete, setSearchToDelete] = useState<SearchResponse>();
   const hasEverSubscribed = account.entitlement.expiresAt !== null;
 
@@ -59,23 +57,14 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
       );
     }
     if (!searches) {
-      return error || isOffline ? (
-        <ErrorState
-          title="Your searches didn't load"
-          message={getErrorMessage(error)}
-          isOffline={isOffline}
-          onRetry={refetch}
-        />
-      ) : (
-        <SearchesSkeleton />
-      );
+      return <QueryFallback query={query} skeleton={<SearchesSkeleton />} />;
     }
     if (searches.length === 0) {
       return (
         <StateView
           icon="search-outline"
           title="What do you like to flip?"
-          message="Save a search, like “PS5” or “Makita drill”, and see which listings make money."
+          message="Search for an item, like “PS5”, and see which listings make money."
           action={{ label: 'New search', icon: 'add', onPress: handleCreate }}
         />
       );
@@ -114,7 +103,6 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
     );
   };
 
-  const hasSearches = Boolean(searches?.length);
   return (
     <Screen
       header={
@@ -124,17 +112,7 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
         />
       }
     >
-      {hasSearches && isOffline && <OfflineBanner />}
-      {hasSearches && !isOffline && error && (
-        <OfflineBanner
-          message="We couldn't refresh your searches"
-          action={{
-            label: 'Retry',
-            loading: isFetching,
-            onPress: () => refetch(),
-          }}
-        />
-      )}
+      {searches?.length ? <StaleDataBanner query={query} /> : null}
       {renderContent()}
       {searchToDelete && (
         <DeleteSearchDialog

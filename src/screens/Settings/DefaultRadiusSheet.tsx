@@ -62,7 +62,7 @@ export const DefaultRadiusSheet = ({
       }
     >
       <AppText variant="subhead" color="textSecondary" style={styles.message}>
-        How far Best nearby and new searches look.
+        For Best nearby and new searches.
       </AppText>
       <RadiusPicker
         value={field.value}

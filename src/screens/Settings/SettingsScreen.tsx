@@ -56,7 +56,7 @@ export const SettingsScreen = ({ navigation }: RootScreenProps<'Settings'>) => {
         <>
           <Header title="Settings" onBack={navigation.goBack} />
           {isOffline && (
-            <OfflineBanner message="You're offline. Connect to make changes." />
+            <OfflineBanner message="Offline — connect to make changes" />
           )}
         </>
       }

@@ -30,7 +30,7 @@ export const SignOutRow = () => {
         visible={flush.data === false}
         destructive
         icon="cloud-offline-outline"
-        title="Some changes aren't saved"
+        title="Changes not saved yet"
         message="Your latest swipes or a purchase haven't reached us yet. If you sign out now, they'll be removed from this phone."
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { AppText } from '../../components/AppText';
@@ -55,6 +55,8 @@ export const SignInScreen = ({ navigation }: RootScreenProps<'SignIn'>) => {
     mutationFn: (email: string) => requestSignInCode(client, email),
     onSuccess: (resendDelaySeconds, email) =>
       navigation.navigate('VerifyCode', { email, resendDelaySeconds }),
+    // The keyboard would cover the error banner.
+    onError: () => Keyboard.dismiss(),
   });
 
   const handleSend = handleSubmit(({ email }) => {

@@ -25,7 +25,7 @@ export const CodeInput = ({ code, hasError, onChange }: CodeInputProps) => {
     if (isFocused && index === code.length) {
       return colors.accent;
     }
-    return index < code.length ? colors.text : colors.borderStrong;
+    return index < code.length ? colors.text : colors.controlOutline;
   };
 
   return (
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radii.button,
   },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02 },
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The tiny
+  // font makes every tap place the caret after the last digit.
+  input: { opacity: 0.02, fontSize: 1 },
 });

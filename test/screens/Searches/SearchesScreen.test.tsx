@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { SearchResponse } from '../../../src/api';
 import { SearchesScreen } from '../../../src/screens/Searches/SearchesScreen';
@@ -23,7 +23,7 @@ const renderSearches = (account = buildSubscriber()) =>
   renderScreen(SearchesScreen, { name: 'Searches', account });
 
 const enableAlerts = async () => {
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await userEvent.press(screen.getByRole('switch'));
   await flushUpdates();
 };
 

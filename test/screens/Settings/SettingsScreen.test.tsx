@@ -164,7 +164,7 @@ describe('sign-out', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByText("Some changes aren't saved")).toBeOnTheScreen();
+    expect(screen.getByText('Changes not saved yet')).toBeOnTheScreen();
     expect(await services.tokenStore.getSession()).not.toBeNull();
   });
 
