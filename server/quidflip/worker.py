@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import signal
+from collections.abc import Coroutine
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 
@@ -12,7 +13,7 @@ from procrastinate.exceptions import ConnectorException
 from quidflip.adapters import Adapters
 from quidflip.database import create_database_engine
 from quidflip.jobs.queue import Queue
-from quidflip.jobs.registry import PERIODIC_TASKS, create_job_app
+from quidflip.jobs.registry import PERIODIC_TASKS, SHUTDOWN_TIMEOUT_SECONDS, create_job_app
 from quidflip.jobs.runtime import WorkerRuntime
 from quidflip.refresh.settings import RefreshSettings
 from quidflip.settings import Settings
@@ -25,6 +26,7 @@ CONCURRENCY_BY_QUEUE = {
     Queue.PERIODIC: len(PERIODIC_TASKS),
 }
 RESTART_DELAY_SECONDS = 2
+CANCELLATION_INTERVAL_SECONDS = 3 * SHUTDOWN_TIMEOUT_SECONDS
 
 logger = logging.getLogger(__name__)
 
@@ -46,6 +48,10 @@ def run_worker(settings: Settings, adapters: Adapters) -> None:
 
 async def run_worker_async(settings: Settings, adapters: Adapters) -> None:
     """Process jobs until cancelled, then let the running ones reach their next commit."""
+    await _run_with_repeated_cancellation(_process_queues(settings, adapters))
+
+
+async def _process_queues(settings: Settings, adapters: Adapters) -> None:
     # Synchronous tasks run in the loop's default executor, which has too few threads by default.
     executor = ThreadPoolExecutor(sum(CONCURRENCY_BY_QUEUE.values()))
     asyncio.get_running_loop().set_default_executor(executor)
@@ -62,14 +68,24 @@ async def run_worker_async(settings: Settings, adapters: Adapters) -> None:
 
 async def _process_queue(app: App, queue: Queue) -> None:
     # A Procrastinate worker returns or raises when it loses the database, and does not reconnect.
-    current_task = asyncio.current_task()
     while True:
+        worker = app.run_worker_async(
+            name=queue.value, queues=[queue.value], concurrency=CONCURRENCY_BY_QUEUE[queue]
+        )
         with suppress(ConnectorException):
-            await app.run_worker_async(
-                name=queue.value, queues=[queue.value], concurrency=CONCURRENCY_BY_QUEUE[queue]
-            )
-        # A database error during shutdown replaces the CancelledError.
-        if current_task and current_task.cancelling():
-            return
+            await _run_with_repeated_cancellation(worker)
         logger.warning("queue %s lost the database and will reconnect", queue)
         await asyncio.sleep(RESTART_DELAY_SECONDS)
+
+
+async def _run_with_repeated_cancellation(coroutine: Coroutine[object, object, None]) -> None:
+    """Await coroutine and, when cancelled, keep cancelling it until it ends.
+
+    psycopg can lose a cancellation that arrives just as a connection becomes ready.
+    """
+    task = asyncio.create_task(coroutine)
+    try:
+        await asyncio.shield(task)
+    finally:
+        while task.cancel():
+            await asyncio.wait([task], timeout=CANCELLATION_INTERVAL_SECONDS)

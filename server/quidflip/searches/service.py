@@ -82,7 +82,7 @@ def run_search(session: Session, user_id: UUID, search_id: UUID, now: datetime) 
 def rebuild_query_tokens(session: Session) -> None:
     """Tokenise every query again and discard the summaries, after a vocabulary change."""
     for search in session.exec(select(SavedSearch).with_for_update(key_share=True)):
-        search.query_tokens = tokenize_query(search.query) or search.query_tokens
+        search.query_tokens = tokenize_query(search.query)
     session.exec(delete(SearchSummary))
 
 
@@ -98,7 +98,6 @@ def _lock_search(session: Session, user_id: UUID, search_id: UUID) -> SavedSearc
 
 
 def _parse_query(query: str) -> list[str]:
-    query_tokens = tokenize_query(query)
-    if not query_tokens:
+    if not any(character.isalnum() for character in query):
         raise InvalidSearchQueryError(f"query must contain a word or a number, got {query!r}")
-    return query_tokens
+    return tokenize_query(query)

@@ -1,8 +1,12 @@
+import asyncio
+from contextlib import suppress
+
 from procrastinate.exceptions import ConnectorException
 from procrastinate.manager import JobManager
 from sqlmodel import text
 from typer.testing import CliRunner
 
+from quidflip import worker
 from quidflip.cli import app as cli_app
 from quidflip.jobs.registry import PERIODIC_TASKS
 from tests.factories.accounts import create_auth_headers, create_subscriber, create_user
@@ -70,6 +74,23 @@ def test_job_whose_outcome_was_not_stored_releases_its_lock(
 
     with run_worker_thread(settings, adapters):
         assert wait_until(is_job_finished)
+
+
+def test_worker_stops_when_its_first_cancellation_is_lost(engine, settings, adapters, monkeypatch):
+    registration_states = []
+
+    async def ignore_first_cancellation(_job_manager):
+        registration_states.append("waiting")
+        with suppress(asyncio.CancelledError):
+            await asyncio.sleep(60)
+        await asyncio.sleep(60)
+        raise AssertionError("the cancellation was not repeated")
+
+    monkeypatch.setattr(JobManager, "register_worker", ignore_first_cancellation)
+    monkeypatch.setattr(worker, "CANCELLATION_INTERVAL_SECONDS", 0.5)
+
+    with run_worker_thread(settings, adapters):
+        assert wait_until(lambda: registration_states)
 
 
 def test_invalid_feed_address_is_reported_in_one_line(database_url):
