@@ -22,13 +22,6 @@ _UNLIMITED_BOX = BoundingBox(-90.0, 90.0, -180.0, 180.0)
 _UNLIMITED_LOSS_GBP = Decimal("-9999999999")
 
 
-def _build_box_condition(prefix: str) -> ColumnElement[bool]:
-    return and_(
-        col(DeckEntry.lat).between(bindparam(f"{prefix}min_lat"), bindparam(f"{prefix}max_lat")),
-        col(DeckEntry.lng).between(bindparam(f"{prefix}min_lng"), bindparam(f"{prefix}max_lng")),
-    )
-
-
 def _build_signature_condition() -> ColumnElement[bool]:
     query_signature = cast(bindparam("query_signature", type_=Text), BIT(SIGNATURE_BIT_COUNT))
     # Equivalent to `=`, for which the planner would expect too few rows to use a sort index.
@@ -45,8 +38,10 @@ _distance_miles = build_distance_miles(bindparam("lat", type_=Float), bindparam(
 
 IS_IN_RADIUS = _distance_miles <= bindparam("radius_miles")
 IS_FAR_AWAY = _distance_miles > FAR_AWAY_MILES
-IS_IN_BOUNDING_BOX = _build_box_condition("")
-IS_IN_NEAR_BOUNDING_BOX = _build_box_condition("near_")
+IS_IN_BOUNDING_BOX = and_(
+    col(DeckEntry.lat).between(bindparam("min_lat"), bindparam("max_lat")),
+    col(DeckEntry.lng).between(bindparam("min_lng"), bindparam("max_lng")),
+)
 HAS_MIN_PROFIT = col(DeckEntry.profit_gbp) >= bindparam("min_profit_gbp")
 HAS_QUERY_TOKENS = col(DeckEntry.title_tokens).contains(bindparam("query_tokens"))
 HAS_QUERY_SIGNATURE = _build_signature_condition()
@@ -58,12 +53,10 @@ def build_parameters(filters: DeckFilters, now: datetime) -> Parameters:
     """An absent filter gets a value that every entry meets, except for radius_miles."""
     position, radius_miles = filters.position, filters.radius_miles
     box = calculate_bounding_box(position, radius_miles) if radius_miles else _UNLIMITED_BOX
-    near_box = calculate_bounding_box(position, FAR_AWAY_MILES)
     query_tokens = tokenize_query(filters.query) if filters.query else []
     return {
         **position._asdict(),
         **box._asdict(),
-        **{f"near_{name}": degrees for name, degrees in near_box._asdict().items()},
         "radius_miles": radius_miles,
         "min_profit_gbp": filters.min_profit_gbp or _UNLIMITED_LOSS_GBP,
         "query_tokens": query_tokens,

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Bundle
 from sqlmodel import Session, col
 from sqlmodel.sql.expression import Select
 
-from quidflip.deck.candidates import list_candidates
+from quidflip.deck.candidates import list_candidates, plan_rankings
 from quidflip.deck.conditions import build_visible_condition
 from quidflip.deck.cursor import SortKey
 from quidflip.deck.filters import CardSubset, DeckFilters
@@ -23,7 +23,6 @@ from quidflip.deck.parameters import (
     Parameters,
     build_parameters,
 )
-from quidflip.deck.scans import Scan, choose_scan, count_sample
 from quidflip.deck.schemas import ListingResponse
 from quidflip.marketplace.models import Listing
 from quidflip.valuation.models import DeckEntry, Valuation, ValuationBase
@@ -61,10 +60,10 @@ def _build_rows_query() -> Select[int, UUID, Listing, ValuationBase, bool, bool]
         .join(Listing, col(Listing.id) == DeckEntry.listing_id)
         .join(Valuation, col(Valuation.id) == DeckEntry.valuation_id)
         .where(
-            # IS TRUE keeps the planner from the token and profit indexes.
+            # IS TRUE makes each condition a check per candidate, not an index scan or a join.
             (HAS_QUERY_TOKENS & HAS_MIN_PROFIT).is_(True),
             col(DeckEntry.repost_key) != all_(bindparam("repost_keys", type_=ARRAY(Uuid))),
-            build_visible_condition(bindparam("user_id"), bindparam("now")),
+            build_visible_condition(bindparam("user_id"), bindparam("now")).is_(True),
         )
         .order_by(candidates.c.rank)
         .limit(bindparam("limit"))
@@ -89,12 +88,11 @@ def list_deck_rows(
 ) -> list[DeckRow]:
     """Return the first limit rows after start_key, none a repost of another or of excluded_rows."""
     parameters = build_parameters(filters, now)
-    sample = None if filters.subset is CardSubset.VIEWED else count_sample(session, parameters)
+    rankings = plan_rankings(session, filters, now)
     rows: list[DeckRow] = []
     batch_size = FIRST_BATCH_SIZE
     while missing_count := limit - len(rows):
-        scan = Scan.VIEWS if sample is None else choose_scan(sample, batch_size)
-        candidates = list_candidates(session, scan, filters, parameters, start_key, batch_size)
+        candidates = list_candidates(session, rankings, start_key, batch_size)
         parameters["repost_keys"] = [row.repost_key for row in (*excluded_rows, *rows)]
         loaded_rows = _load_rows(session, filters.subset, parameters, candidates, missing_count)
         rows += _remove_reposts(loaded_rows)

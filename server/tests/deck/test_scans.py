@@ -6,10 +6,9 @@ from uuid import uuid4
 import pytest
 from sqlmodel import select
 
-from quidflip.deck.candidates import list_candidates
+from quidflip.deck.candidates import list_candidates, plan_rankings
 from quidflip.deck.cursor import SortKey
 from quidflip.deck.filters import DeckFilters, DeckSort
-from quidflip.deck.parameters import build_parameters
 from quidflip.deck.scans import SampleCounts, Scan, choose_scan
 from quidflip.geography.distance import Position, calculate_distance_miles
 from quidflip.valuation.models import DeckEntry
@@ -51,7 +50,8 @@ def rank_entries(entries, filters):
 
 
 @pytest.mark.parametrize("scan", [Scan.SORT_ORDER, Scan.AREA, Scan.TOKENS])
-def test_scan_matches_a_sort_of_every_entry(session, scan):
+def test_scan_matches_a_sort_of_every_entry(session, monkeypatch, scan):
+    monkeypatch.setattr("quidflip.deck.candidates.choose_scan", lambda _sample, _limit: scan)
     random = Random(2)
     create_deck_cards(
         session,
@@ -73,8 +73,8 @@ def test_scan_matches_a_sort_of_every_entry(session, scan):
         filters = DeckFilters(
             uuid4(), WESTMINSTER, radius_miles, Decimal(min_profit_gbp), sort, query
         )
-        parameters = build_parameters(filters, START_TIME)
-        first_keys = list_candidates(session, scan, filters, parameters, None, 3)
-        other_keys = list_candidates(session, scan, filters, parameters, first_keys[-1], 200)
+        rankings = plan_rankings(session, filters, START_TIME)
+        first_keys = list_candidates(session, rankings, None, 3)
+        other_keys = list_candidates(session, rankings, first_keys[-1], 200)
 
         assert first_keys + other_keys == rank_entries(entries, filters), filters
