@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
+import type { DeckResponse } from '../../src/api';
 import { getButton, getVisibleText } from '../support/account-actions';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -11,17 +12,23 @@ const scrollToText = (page: Page, text: string | RegExp) =>
 
 test('evidence', async ({ page, server, openAppAs }) => {
   await server.enableSamples();
+  await page.route(/\/api\/deck/, async route => {
+    const deck: DeckResponse = await (await route.fetch()).json();
+    const cards = deck.cards.filter(({ listing }) => listing.title.startsWith('Canon EOS'));
+    await route.fulfill({ json: { ...deck, cards } });
+  });
   await openAppAs({ subscriptionDays: 30 });
   await page.getByTestId('top-card').waitFor({ timeout: 90_000 });
   await openTopCard(page);
   await page.getByLabel('Recent sales').waitFor();
   await captureScreen(page, 'detail');
 
-  await scrollToText(page, /^Show \d+ sales/);
+  await scrollToText(page, 'Median');
   await captureScreen(page, 'detail-evidence');
 
   await scrollToText(page, 'Where it is');
   await captureScreen(page, 'detail-seller');
+await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('long title, five issues and a five-digit price', async ({ page, server, openAppAs }) => {

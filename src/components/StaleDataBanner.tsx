@@ -24,7 +24,7 @@ export const StaleDataBanner = ({
   }
   return (
     <OfflineBanner
-      message="Couldn't refresh — this may be out of date"
+      message="Couldn't refresh these figures"
       action={{
         label: 'Retry',
         loading: query.isFetching,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../libs/theme';
 import { formatMoney } from '../../libs/utils/money.utils';
 import { AppText } from '../AppText';
 import { LockedAmount } from './LockedAmount';
+import { SplitRow } from './SplitRow';
 
 interface AmountRowProps {
   label: string;
@@ -24,30 +23,26 @@ export const AmountRow = ({
   amountGBP,
   isCost = false,
 }: AmountRowProps) => (
-  <View accessible style={styles.row}>
-    <AppText variant="subhead" color="textSecondary" style={styles.label}>
+  <SplitRow
+    accessible
+    trailing={
+      amountGBP === null ? (
+        <LockedAmount />
+      ) : (
+        <AppText variant="subheadStrong" tabular>
+          {formatMoney(isCost ? -amountGBP : amountGBP)}
+        </AppText>
+      )
+    }
+  >
+    <AppText variant="subhead" color="textSecondary">
       {label}
     </AppText>
-    {amountGBP === null ? (
-      <LockedAmount />
-    ) : (
-      <AppText variant="subheadStrong" tabular>
-        {formatMoney(isCost ? -amountGBP : amountGBP)}
-      </AppText>
-    )}
-  </View>
+  </SplitRow>
 );
 
 export const TotalRow = ({ label, children }: TotalRowProps) => (
-  <View accessible style={styles.row}>
-    <AppText variant="subheadStrong" style={styles.label}>
-      {label}
-    </AppText>
-    {children}
-  </View>
+  <SplitRow accessible trailing={children}>
+    <AppText variant="subheadStrong">{label}</AppText>
+  </SplitRow>
 );
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
-});

@@ -1,19 +1,25 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type { ValuationResponse } from '../../api';
-import { MIN_TOUCH_SIZE, spacing } from '../../libs/theme';
+import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money.utils';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { Chip } from '../Chip';
 import { LockedAmount } from './LockedAmount';
 
 // The card has a fixed size. Card detail repeats these figures at any scale.
 const MAX_FONT_SCALE = 1.3;
 const MIN_REGULAR_WIDTH = 375;
+const MIN_LONG_AMOUNT_GBP = 1000;
 
 interface FigureRowProps {
   valuation: ValuationResponse;
-  onUnlock?: () => void;
+  onUnlock: () => void;
   isUnlocking?: boolean;
 }
 
@@ -22,9 +28,12 @@ export const FigureRow = ({
   onUnlock,
   isUnlocking = false,
 }: FigureRowProps) => {
+  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const { soldMedianGBP, askingGBP, feesGBP, postageGBP } = valuation;
+  const isDense =
+    width / fontScale < MIN_REGULAR_WIDTH ||
+    soldMedianGBP >= MIN_LONG_AMOUNT_GBP;
   const figures = [
     { label: 'Sold for', amountGBP: soldMedianGBP, sign: 1 },
     { label: 'Asking', amountGBP: askingGBP, sign: -1 },
@@ -34,37 +43,50 @@ export const FigureRow = ({
 
   return (
     <View style={styles.row}>
-      {figures.map(({ label, amountGBP, sign }) => (
-        <View key={label} accessible>
-          <AppText
-            variant={isNarrow ? 'caption' : 'footnote'}
-            color="textSecondary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {label}
-          </AppText>
-          {amountGBP === null ? (
-            <LockedAmount />
-          ) : (
+      <View style={styles.figures}>
+        {figures.map(({ label, amountGBP, sign }) => (
+          <View key={label} accessible>
             <AppText
-              variant={isNarrow ? 'footnoteStrong' : 'subheadStrong'}
-              tabular
+              variant={isDense ? 'caption' : 'footnote'}
+              color="textSecondary"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {formatPrice(sign * amountGBP)}
+              {label}
             </AppText>
+            {amountGBP === null ? (
+              <LockedAmount />
+            ) : (
+              <AppText
+                variant={isDense ? 'footnoteStrong' : 'subheadStrong'}
+                tabular
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {formatPrice(sign * amountGBP)}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+      {feesGBP === null && (
+        <View>
+          <Chip
+            label="Unlock"
+            tone="accent"
+            icon={isDense ? undefined : 'lock-closed'}
+            aria-busy={isUnlocking}
+            disabled={isUnlocking}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            onPress={() => onUnlock()}
+            style={isUnlocking && styles.hidden}
+          />
+          {isUnlocking && (
+            <ActivityIndicator
+              aria-hidden
+              color={colors.accent}
+              style={StyleSheet.absoluteFill}
+            />
           )}
         </View>
-      ))}
-      {feesGBP === null && onUnlock && (
-        <Button
-          label="Unlock"
-          variant="tint"
-          size="small"
-          loading={isUnlocking}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onPress={() => onUnlock()}
-        />
       )}
     </View>
   );
@@ -76,8 +98,17 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  hidden: { opacity: 0 },
 });

@@ -18,10 +18,10 @@ export const LockedAmount = () => {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 40,
+    width: 34,
     height: typography.subheadStrong.lineHeight,
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: 5,
     opacity: 0.5,
   },
   blur: { height: 1, borderRadius: radii.pill },

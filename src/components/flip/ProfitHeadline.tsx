@@ -7,7 +7,8 @@ import { AppText } from '../AppText';
 import { ProfitText } from './ProfitText';
 import { ScoreRing } from './ScoreRing';
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_CAPTION_FONT_SCALE = 1.4;
+const MAX_AMOUNT_FONT_SCALE = 1.15;
 // From this amount the text needs a smaller size to fit beside the ring.
 const MIN_LONG_AMOUNT_GBP = 1000;
 
@@ -27,7 +28,7 @@ export const ProfitHeadline = ({
         <AppText
           variant="footnote"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         >
           {caption}
         </AppText>
@@ -36,7 +37,7 @@ export const ProfitHeadline = ({
           variant={isLong ? 'largeTitle' : 'profit'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
         />
       </View>
       <ScoreRing score={valuation.flipScore} />

@@ -1,17 +1,12 @@
 import { useState } from 'react';
 
-import type { FlipStatus, SavedFlipResponse } from '../../api';
+import type { SavedFlipResponse } from '../../api';
 import { STATUS_LABELS } from '../../libs/utils/saved-flip.utils';
-import { Chip, type ChipTone } from '../Chip';
+import { Chip } from '../Chip';
 import { StatusSheet } from './StatusSheet';
 
-const STATUS_TONES: Record<FlipStatus, ChipTone> = {
-  saved: 'card',
-  contacted: 'accent',
-  bought: 'card',
-  sold: 'profit',
-  passed: 'card',
-};
+// Above this scale the chip is wider than a row on a narrow screen.
+const MAX_FONT_SCALE = 1.6;
 
 interface StatusChipProps {
   savedFlip: SavedFlipResponse;
@@ -27,7 +22,8 @@ export const StatusChip = ({ savedFlip }: StatusChipProps) => {
         label={label}
         aria-label={`Status: ${label}`}
         accessibilityHint="Changes the status"
-        tone={STATUS_TONES[savedFlip.status]}
+        tone={savedFlip.status === 'contacted' ? 'accent' : 'card'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         trailingIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
       />

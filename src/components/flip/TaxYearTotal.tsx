@@ -5,6 +5,8 @@ import type { TextVariant } from '../../libs/theme';
 import { formatMoney } from '../../libs/utils/money.utils';
 import { AppText } from '../AppText';
 
+const MAX_AMOUNT_FONT_SCALE = 1.25;
+
 interface TaxYearTotalProps {
   /** Undefined until it has loaded. */
   summary: ProfitSummaryResponse | undefined;
@@ -23,6 +25,7 @@ export const TaxYearTotal = ({ summary, variant }: TaxYearTotalProps) => (
       tabular
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
     >
       {summary ? formatMoney(summary.profitGBP) : '—'}
     </AppText>

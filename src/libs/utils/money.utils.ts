@@ -1,4 +1,5 @@
 const MINUS_SIGN = '−';
+const WORD_JOINER = '\u2060';
 
 const createCurrencyFormat = (fractionDigits: number): Intl.NumberFormat =>
   new Intl.NumberFormat('en-GB', {
@@ -24,6 +25,10 @@ export const sumAmounts = (...amountsGBP: number[]): number =>
 /** Always shows pence: "£345.00", "−£5.00". */
 export const formatMoney = (amountGBP: number): string =>
   formatAmount(amountGBP, penceFormat);
+
+/** For running text, where a line could break between the minus sign and "£". */
+export const formatInlineMoney = (amountGBP: number): string =>
+  formatMoney(amountGBP).replace(MINUS_SIGN, MINUS_SIGN + WORD_JOINER);
 
 /** Omits zero pence: "£345", "£44.46", "−£5". */
 export const formatPrice = (amountGBP: number): string =>

@@ -60,8 +60,11 @@ export const formatPriceChange = (
   return `Price ${verb} to ${formatPrice(currentAskingGBP)}`;
 };
 
-/** Describes the latest step, such as "Offered £170 · Sat 14:00". */
-export const formatFlipSummary = (flip: SavedFlipResponse): string => {
+export const formatSavedDay = ({ savedAt }: SavedFlipResponse): string =>
+  `Saved ${formatRelativeDay(savedAt)}`;
+
+/** "Offered £170 · Sat 14:00", or null when the status has no recorded details. */
+export const formatLatestStep = (flip: SavedFlipResponse): string | null => {
   const { status, soldGBP, soldOn, paidGBP, boughtOn, offerGBP, collectAt } =
     flip;
   if (status === 'sold' && soldGBP !== null && soldOn) {
@@ -76,6 +79,9 @@ export const formatFlipSummary = (flip: SavedFlipResponse): string => {
       ? `Collect ${time}`
       : `Offered ${formatPrice(offerGBP)} · ${time}`;
   }
-  const asking = formatPrice(flip.snapshot.askingGBP);
-  return `Asking ${asking} · Saved ${formatRelativeDay(flip.savedAt)}`;
+  return null;
 };
+
+export const formatFlipSummary = (flip: SavedFlipResponse): string =>
+  formatLatestStep(flip) ??
+  `Asking ${formatPrice(flip.snapshot.askingGBP)} · ${formatSavedDay(flip)}`;

@@ -8,7 +8,7 @@ import type {
 import { formatProfitCondition } from './issue.utils';
 import {
   convertToPence,
-  formatMoney,
+  formatInlineMoney,
   formatPrice,
   formatRoi,
 } from './money.utils';
@@ -61,8 +61,8 @@ export const formatProfitRangeCaption = (
   if (!profitRange || profitRange.lowGBP === profitRange.highGBP) {
     return formatProfitCaption(valuation);
   }
-  const low = formatMoney(profitRange.lowGBP);
-  const high = formatMoney(profitRange.highGBP);
+  const low = formatInlineMoney(profitRange.lowGBP);
+  const high = formatInlineMoney(profitRange.highGBP);
   return `Likely between ${low} and ${high}${formatProfitCondition(issues)}`;
 };
 

@@ -13,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import {
   HEADER_HEIGHT,
   MIN_TOUCH_SIZE,
+  radii,
   spacing,
   useTheme,
 } from '../../libs/theme';
@@ -69,6 +70,7 @@ export const DetailHeader = ({
           <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
         </Svg>
       </View>
+      <View style={[styles.backDisc, { backgroundColor: colors.background }]} />
       <Animated.View
         aria-hidden
         style={[
@@ -94,9 +96,8 @@ export const DetailHeader = ({
       </Animated.View>
       <IconButton
         icon="chevron-back"
-        iconSize={24}
+        iconSize={26}
         label="Back"
-        variant="filled"
         onPress={() => navigation.goBack()}
       />
     </View>
@@ -115,9 +116,18 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   decoration: { pointerEvents: 'none' },
+  backDisc: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: (HEADER_HEIGHT - MIN_TOUCH_SIZE) / 2,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radii.pill,
+    opacity: 0.9,
+  },
   titleBar: {
     justifyContent: 'center',
-    paddingHorizontal: MIN_TOUCH_SIZE + spacing.xxl,
+    paddingHorizontal: MIN_TOUCH_SIZE + spacing.md,
     borderBottomWidth: 1,
   },
 });

@@ -24,6 +24,7 @@ import { SellerDescription } from './SellerDescription';
 const PHOTO_HEIGHT_RATIO = 0.3;
 const MIN_PHOTO_HEIGHT = 190;
 const SHEET_OVERLAP = radii.card;
+const MAX_FULL_SIZE_TITLE_LENGTH = 60;
 
 interface DetailLayoutProps {
   title: string;
@@ -74,17 +75,22 @@ export const DetailLayout = ({
       footer={<View style={styles.actions}>{actions}</View>}
     >
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
-        <View>
-          <ListingPhoto
-            photoUrl={listing?.photoUrl ?? null}
-            placeholderIcon={listing ? undefined : 'pricetag-outline'}
-            style={{ height: insets.top + photoHeight }}
-          />
-          <IssueChips issues={valuation.issues} style={styles.issues} />
-        </View>
+        <ListingPhoto
+          photoUrl={listing?.photoUrl ?? null}
+          placeholderIcon={listing ? undefined : 'pricetag-outline'}
+          style={{ height: insets.top + photoHeight }}
+        />
+
         <View style={[styles.sheet, { backgroundColor: colors.background }]}>
           <View style={styles.heading}>
-            <AppText role="heading" variant="title">
+            <AppText
+              role="heading"
+              variant={
+                title.length > MAX_FULL_SIZE_TITLE_LENGTH
+                  ? 'bodyStrong'
+                  : 'title'
+              }
+            >
               {title}
             </AppText>
             {listing && (
@@ -95,6 +101,9 @@ export const DetailLayout = ({
               </AppText>
             )}
           </View>
+          {valuation.issues.length > 0 && (
+            <IssueChips issues={valuation.issues} />
+          )}
           <StaleDataBanner query={query} style={styles.banner} />
           {children}
           <ValuationReport
@@ -114,12 +123,6 @@ export const DetailLayout = ({
 };
 
 const styles = StyleSheet.create({
-  issues: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: SHEET_OVERLAP + spacing.md,
-  },
   sheet: {
     gap: spacing.md,
     marginTop: -SHEET_OVERLAP,

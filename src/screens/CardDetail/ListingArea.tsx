@@ -42,7 +42,7 @@ export const ListingArea = ({ listing, distanceMiles }: ListingAreaProps) => {
               {formatDistance(distanceMiles)} away
             </AppText>
             <AppText variant="footnote" color="textSecondary">
-              In a straight line. Ask the seller for the address.
+              Approximate, in a straight line
             </AppText>
           </View>
         </View>

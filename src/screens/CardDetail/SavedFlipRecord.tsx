@@ -4,13 +4,15 @@ import type { SavedFlipResponse } from '../../api';
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { AmountRow, TotalRow } from '../../components/flip/AmountRow';
-import { Note } from '../../components/flip/Note';
 import { ProfitText } from '../../components/flip/ProfitText';
 import { StatusChip } from '../../components/flip/StatusChip';
 import { Panel } from '../../components/Panel';
 import { spacing } from '../../libs/theme';
 import { formatShortDate } from '../../libs/utils/date.utils';
-import { formatFlipSummary } from '../../libs/utils/saved-flip.utils';
+import {
+  formatLatestStep,
+  formatSavedDay,
+} from '../../libs/utils/saved-flip.utils';
 
 interface SavedFlipRecordProps {
   savedFlip: SavedFlipResponse;
@@ -18,40 +20,46 @@ interface SavedFlipRecordProps {
 
 /** The status and amounts that the user has recorded, above the snapshot. */
 export const SavedFlipRecord = ({ savedFlip }: SavedFlipRecordProps) => (
-  <>
-    <Panel style={styles.panel}>
-      <View style={styles.statusRow}>
-        <AppText variant="subhead" style={styles.summary}>
-          {formatFlipSummary(savedFlip)}
+  <Panel style={styles.panel}>
+    <View style={styles.statusRow}>
+      <View accessible style={styles.summary}>
+        <AppText variant="subheadStrong">
+          {formatLatestStep(savedFlip) ?? formatSavedDay(savedFlip)}
         </AppText>
-        <StatusChip savedFlip={savedFlip} />
+        {savedFlip.actualProfitGBP === null && (
+          <AppText variant="footnote" color="textSecondary">
+            Figures as saved on {formatShortDate(savedFlip.savedAt)}
+          </AppText>
+        )}
       </View>
-      {savedFlip.actualProfitGBP !== null && (
-        <View style={styles.sale}>
-          <AmountRow label="You paid" amountGBP={savedFlip.paidGBP} isCost />
-          <AmountRow label="Your fees" amountGBP={savedFlip.feesGBP} isCost />
-          <AmountRow
-            label="Your postage"
-            amountGBP={savedFlip.postageGBP}
-            isCost
-          />
-          <Divider />
-          <TotalRow label="Actual profit">
-            <ProfitText profitGBP={savedFlip.actualProfitGBP} variant="title" />
-          </TotalRow>
-        </View>
-      )}
-    </Panel>
-    <Note icon="time-outline">
-      The figures below are as you saved them on{' '}
-      {formatShortDate(savedFlip.savedAt)}.
-    </Note>
-  </>
+      <StatusChip savedFlip={savedFlip} />
+    </View>
+    {savedFlip.actualProfitGBP !== null && (
+      <View style={styles.sale}>
+        <AmountRow label="You paid" amountGBP={savedFlip.paidGBP} isCost />
+        <AmountRow label="Your fees" amountGBP={savedFlip.feesGBP} isCost />
+        <AmountRow
+          label="Your postage"
+          amountGBP={savedFlip.postageGBP}
+          isCost
+        />
+        <Divider />
+        <TotalRow label="Actual profit">
+          <ProfitText profitGBP={savedFlip.actualProfitGBP} variant="title" />
+        </TotalRow>
+      </View>
+    )}
+  </Panel>
 );
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: 6 },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
-  sale: { gap: 9, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  panel: { paddingVertical: 10 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  summary: { flexGrow: 1, flexBasis: '50%' },
+  sale: { gap: 9, paddingVertical: spacing.xs },
 });

@@ -35,6 +35,8 @@ const checkSchema = z.object({
   askingGBP: createAmountSchema(),
 });
 
+const EMPTY_VALUES = { title: '', askingGBP: '' };
+
 const MESSAGES_BY_CODE = {
   sold_prices_unavailable:
     "We can't get sold prices right now. Please try again in a moment.",
@@ -49,26 +51,27 @@ export const CheckForm = () => {
   const [unvaluedCheck, setUnvaluedCheck] = useState<CheckResponse | null>(
     null,
   );
-  const { control, handleSubmit, setFocus, setValue } = useForm({
+  const { control, handleSubmit, reset, setFocus } = useForm({
     resolver: zodResolver(checkSchema),
-    defaultValues: { title: '', askingGBP: '' },
+    defaultValues: EMPTY_VALUES,
   });
   const title = useController({ control, name: 'title' });
   useScrollToTop(scrollRef);
 
   const showCheck = (check: CheckResponse) => {
     Keyboard.dismiss();
-    setIsSuggesting(false);
+    // Resetting also stops validation on each keystroke of the next item.
+    reset(
+      { title: check.title, askingGBP: formatAmountInput(check.askingGBP) },
+      { keepFieldsRef: true },
+    );
+    setIsSuggesting(!check.valuation && check.suggestedWords.length === 0);
     setUnvaluedCheck(check.valuation ? null : check);
     if (check.valuation) {
       navigation.navigate('CheckResult', { checkId: check.id });
-      return;
+    } else {
+      scrollRef.current?.scrollTo({ y: 0 });
     }
-    title.field.onChange(check.title);
-    setValue('askingGBP', formatAmountInput(check.askingGBP), {
-      shouldValidate: true,
-    });
-    scrollRef.current?.scrollTo({ y: 0 });
   };
 
   const handleCheck = handleSubmit(request => {
@@ -84,12 +87,15 @@ export const CheckForm = () => {
   };
 
   const handleTitleClear = () => {
-    handleTitleChange('');
+    reset(EMPTY_VALUES, { keepFieldsRef: true });
+    setUnvaluedCheck(null);
+    createCheck.reset();
     setFocus('title');
   };
 
   const handleSuggestionSelect = (suggestion: string) => {
     title.field.onChange(suggestion);
+    setUnvaluedCheck(null);
     setIsSuggesting(false);
     setFocus('askingGBP');
   };
@@ -103,7 +109,7 @@ export const CheckForm = () => {
   return (
     <>
       {isOffline && (
-        <OfflineBanner message="Offline — new checks need a connection" />
+        <OfflineBanner message="Offline — reconnect to check a price" />
       )}
       <ScrollView
         ref={scrollRef}
@@ -136,16 +142,16 @@ export const CheckForm = () => {
               )
             }
           />
-          {isSuggesting && (
-            <SuggestionList
-              text={title.field.value}
-              onSelect={handleSuggestionSelect}
-            />
-          )}
           {unvaluedCheck && (
             <NoValuationPanel
               check={unvaluedCheck}
               onWordSelect={handleWordSelect}
+            />
+          )}
+          {isSuggesting && (
+            <SuggestionList
+              text={title.field.value}
+              onSelect={handleSuggestionSelect}
             />
           )}
           <FormAmountField

@@ -7,7 +7,7 @@ import { CheckForm } from './CheckForm';
 
 const BENEFITS = [
   'Profit after fees and postage',
-  'The real sales behind the price',
+  'What it really sells for',
   'The most you can pay',
 ];
 

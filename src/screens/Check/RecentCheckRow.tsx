@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { CheckResponse } from '../../api';
 import { AppText } from '../../components/AppText';
 import { ProfitText } from '../../components/flip/ProfitText';
+import { SplitRow } from '../../components/flip/SplitRow';
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { PRESSED_OPACITY, spacing } from '../../libs/theme';
@@ -21,25 +22,28 @@ export const RecentCheckRow = ({ check, onPress }: RecentCheckRowProps) => (
     style={({ pressed }) => pressed && styles.pressed}
   >
     <Panel style={styles.row}>
-      <View style={styles.text}>
+      <SplitRow
+        style={styles.text}
+        trailing={
+          check.valuation ? (
+            <ProfitText
+              profitGBP={check.valuation.profitGBP}
+              variant="bodyStrong"
+            />
+          ) : (
+            <AppText variant="footnote" color="textSecondary">
+              No price
+            </AppText>
+          )
+        }
+      >
         <AppText variant="subheadStrong" numberOfLines={2}>
           {check.title}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
           At {formatPrice(check.askingGBP)} · {formatAge(check.checkedAt)}
         </AppText>
-      </View>
-      {check.valuation ? (
-        <ProfitText
-          profitGBP={check.valuation.profitGBP}
-          variant="bodyStrong"
-          maxFontSizeMultiplier={1.4}
-        />
-      ) : (
-        <AppText variant="footnote" color="textSecondary">
-          No price
-        </AppText>
-      )}
+      </SplitRow>
       <Icon name="chevron-forward" size={16} color="textSecondary" />
     </Panel>
   </Pressable>

@@ -24,7 +24,7 @@ export const CheckResultScreen = ({
   const header = (
     <>
       <Header title="Price check" onBack={navigation.goBack} />
-      {check && <StaleDataBanner query={query} />}
+      {check && <StaleDataBanner query={query} style={styles.banner} />}
     </>
   );
 
@@ -81,6 +81,7 @@ export const CheckResultScreen = ({
 };
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.xl },
   content: { gap: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, gap: 2 },

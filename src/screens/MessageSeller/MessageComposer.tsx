@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { DateField } from '../../components/DateField';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
@@ -94,7 +95,10 @@ export const MessageComposer = ({ header, subject }: MessageComposerProps) => {
         <>
           {header}
           {isOffline && (
-            <OfflineBanner message="Offline — reconnect to open the listing" />
+            <OfflineBanner
+              message="Offline — reconnect to send it"
+              style={styles.banner}
+            />
           )}
         </>
       }
@@ -110,7 +114,12 @@ export const MessageComposer = ({ header, subject }: MessageComposerProps) => {
         />
       }
     >
-      {listing.askingGBP >= MIN_OFFER_GBP && (
+      {listing.askingGBP < MIN_OFFER_GBP ? (
+        <Banner
+          icon="gift-outline"
+          message="It's under £1, so there's no offer to make."
+        />
+      ) : (
         <OfferField
           askingGBP={listing.askingGBP}
           valuation={valuation}
@@ -135,5 +144,6 @@ export const MessageComposer = ({ header, subject }: MessageComposerProps) => {
 };
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.xl },
   content: { gap: spacing.xl },
 });

@@ -43,6 +43,7 @@ export const ProfitScreen = ({ navigation }: RootScreenProps<'Profit'>) => {
         <StaleDataBanner
           query={query}
           offlineMessage="Offline — showing your last totals"
+          style={styles.banner}
         />
       )}
     </>
@@ -109,6 +110,7 @@ export const ProfitScreen = ({ navigation }: RootScreenProps<'Profit'>) => {
 };
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.xl },
   content: { gap: spacing.xxl },
   chart: { marginTop: spacing.lg },
   skeleton: { gap: spacing.lg, paddingHorizontal: spacing.xl },

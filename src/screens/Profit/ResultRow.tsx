@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { ProfitText } from '../../components/flip/ProfitText';
-import { spacing } from '../../libs/theme';
-import { formatProfit } from '../../libs/utils/money.utils';
+import { SplitRow } from '../../components/flip/SplitRow';
+import { formatInlineMoney } from '../../libs/utils/money.utils';
 
 interface ResultRowProps {
   title: string;
@@ -21,32 +21,27 @@ export const ResultRow = ({
 }: ResultRowProps) => (
   <>
     <Divider />
-    <View style={styles.row}>
-      <View style={styles.description}>
-        <AppText variant="subhead" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="footnote" color="textSecondary">
-          {caption}
-        </AppText>
-      </View>
-      <View style={styles.amounts}>
-        <ProfitText profitGBP={profitGBP} align="right" />
-        <AppText variant="footnote" color="textSecondary" align="right" tabular>
-          Estimate {formatProfit(estimatedProfitGBP)}
-        </AppText>
-      </View>
-    </View>
+    <SplitRow
+      style={styles.row}
+      trailing={
+        <>
+          <ProfitText profitGBP={profitGBP} />
+          <AppText variant="footnote" color="textSecondary" tabular>
+            Estimate {formatInlineMoney(estimatedProfitGBP)}
+          </AppText>
+        </>
+      }
+    >
+      <AppText variant="subhead" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="footnote" color="textSecondary">
+        {caption}
+      </AppText>
+    </SplitRow>
   </>
 );
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 10,
-  },
-  description: { flex: 1 },
-  amounts: { maxWidth: '55%' },
+  row: { paddingVertical: 10 },
 });

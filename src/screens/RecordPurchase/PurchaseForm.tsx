@@ -84,7 +84,9 @@ export const PurchaseForm = ({
       />
       <Panel>
         <TotalRow
-          label={`Estimated profit${formatProfitCondition(valuation.issues)}`}
+          label={`Profit at this price${formatProfitCondition(
+            valuation.issues,
+          )}`}
         >
           <ProfitText
             variant="title"

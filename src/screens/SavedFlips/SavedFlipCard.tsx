@@ -12,7 +12,7 @@ import { ProfitText } from '../../components/flip/ProfitText';
 import { StatusChip } from '../../components/flip/StatusChip';
 import { radii, spacing, useIsCompactLayout, useTheme } from '../../libs/theme';
 import { formatProfitCondition } from '../../libs/utils/issue.utils';
-import { formatProfit } from '../../libs/utils/money.utils';
+import { formatInlineMoney, formatProfit } from '../../libs/utils/money.utils';
 import {
   formatFlipSummary,
   formatPriceChange,
@@ -107,7 +107,7 @@ export const SavedFlipCard = ({
           </AppText>
         )}
         <View style={styles.footer}>
-          <View aria-hidden>
+          <View aria-hidden style={styles.profit}>
             <ProfitText
               profitGBP={profitGBP}
               variant={isCompact ? 'button' : 'title'}
@@ -119,7 +119,7 @@ export const SavedFlipCard = ({
             ) : null}
             {actualProfitGBP !== null && (
               <AppText variant="caption" color="textSecondary">
-                Estimate {formatProfit(snapshot.profitGBP)}
+                Estimate {formatInlineMoney(snapshot.profitGBP)}
               </AppText>
             )}
           </View>
@@ -149,6 +149,7 @@ const styles = StyleSheet.create({
     paddingRight: 10,
   },
   heading: { gap: 2 },
+  profit: { paddingVertical: spacing.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { SavedFlipResponse } from '../../api';
 import { Button } from '../../components/Button';
@@ -19,6 +21,13 @@ export const SavedFlipRow = memo(({ savedFlip }: SavedFlipRowProps) => {
   const navigation = useNavigation();
   const deletion = useSavedFlipDeletion(savedFlip);
   const [isSwiped, setIsSwiped] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    if (deletion.isConfirming) {
+      swipeableRef.current?.close();
+    }
+  }, [deletion.isConfirming]);
 
   const handleOpen = () => {
     // The release that ends a drag also counts as a press.
@@ -46,6 +55,7 @@ export const SavedFlipRow = memo(({ savedFlip }: SavedFlipRowProps) => {
   return (
     <View style={styles.row}>
       <Swipeable
+        ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderDeleteAction}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}

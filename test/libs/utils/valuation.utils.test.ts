@@ -26,7 +26,7 @@ test.each([
   ],
   [
     { profitRange: { lowGBP: -4, highGBP: 9 } },
-    'Likely between −£4.00 and £9.00',
+    'Likely between −\u2060£4.00 and £9.00',
   ],
   [
     { profitRange: { lowGBP: 69.1, highGBP: 69.1 } },

@@ -86,6 +86,17 @@ test('a failed check can be retried without retyping', async () => {
   expect(getCurrentRoute()?.name).toBe('CheckResult');
 });
 
+test('Clear empties the form for the next item without an error', async () => {
+  mockApi.onPost('/checks').reply(200, unvaluedCheck);
+  await renderCheck();
+  await submitCheck('Canon EOS', '100');
+
+  await pressButton('Clear');
+
+  expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 describe('suggestions', () => {
   test('are requested for the text at which typing pauses', async () => {
     await renderCheck();
@@ -124,6 +135,19 @@ describe('a check with no valuation', () => {
     await submitCheck('Canon EOS', '100');
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('suggests products when there is no word to add', async () => {
+    mockApi
+      .onPost('/checks')
+      .reply(200, { ...unvaluedCheck, suggestedWords: [] });
+    await renderCheck();
+
+    await submitCheck('Canon EOS', '100');
+
+    expect(
+      await screen.findByRole('button', { name: 'Canon EOS 250D' }),
+    ).toBeOnTheScreen();
   });
 
   test('is repeated with a suggested word added', async () => {

@@ -8,6 +8,7 @@ import { formatPrice } from '../../../libs/utils/money.utils';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
 import { Divider } from '../../Divider';
+import { SplitRow } from '../SplitRow';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -26,19 +27,23 @@ export const ComparableList = ({ comparables }: ComparableListProps) => {
       <View role="list" aria-label="Recent sales">
         {visibleComparables.map(({ title, priceGBP, soldAt }, index) => (
           <Fragment key={index}>
-            <View accessible role="listitem" style={styles.row}>
-              <View style={styles.text}>
-                <AppText variant="subhead" numberOfLines={3}>
-                  {title}
+            <SplitRow
+              accessible
+              role="listitem"
+              style={styles.row}
+              trailing={
+                <AppText variant="subheadStrong" tabular>
+                  {formatPrice(priceGBP)}
                 </AppText>
-                <AppText variant="footnote" color="textSecondary">
-                  {formatShortDate(soldAt)}
-                </AppText>
-              </View>
-              <AppText variant="subheadStrong" tabular>
-                {formatPrice(priceGBP)}
+              }
+            >
+              <AppText variant="subhead" numberOfLines={3}>
+                {title}
               </AppText>
-            </View>
+              <AppText variant="footnote" color="textSecondary">
+                {formatShortDate(soldAt)}
+              </AppText>
+            </SplitRow>
             <Divider />
           </Fragment>
         ))}
@@ -59,13 +64,7 @@ export const ComparableList = ({ comparables }: ComparableListProps) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  text: { flex: 1 },
+  row: { paddingVertical: spacing.sm },
   toggle: {
     alignSelf: 'flex-start',
     marginBottom: -spacing.sm,

@@ -18,8 +18,6 @@ export const SalesFallback = ({ isLoading }: SalesFallbackProps) =>
     </View>
   ) : (
     <Panel>
-      <Note icon="cloud-offline-outline">
-        The sales will show here once we can reach Quidflip.
-      </Note>
+      <Note icon="cloud-offline-outline">Reconnect to see these sales.</Note>
     </Panel>
   );

@@ -106,7 +106,7 @@ export const SalesPlot = (data: SalesPlotData) => {
           </AppText>
         </View>
       </View>
-      <SalesPlotLegend rangeLabel={`${low}–${high}`} />
+      <SalesPlotLegend rangeLabel={low === high ? low : `${low}–${high}`} />
     </View>
   );
 };

@@ -7,7 +7,8 @@ import { MeterBar } from '../MeterBar';
 import { Note } from '../Note';
 import { Section } from '../Section';
 
-const POINTS_COLUMN_WIDTH = 44;
+const LABEL_COLUMN_WIDTH = 124;
+const POINTS_COLUMN_WIDTH = 42;
 
 interface ScoreBarProps {
   label: string;
@@ -29,14 +30,17 @@ const ScoreBar = ({ label, points, maxPoints }: ScoreBarProps) => {
       aria-label={`${label}: ${points} out of ${maxPoints}`}
       style={styles.row}
     >
-      <AppText variant="subhead" style={styles.column}>
+      <AppText
+        variant="subhead"
+        style={{ minWidth: LABEL_COLUMN_WIDTH * fontScale }}
+      >
         {label}
       </AppText>
       <MeterBar
         value={points}
         maxValue={maxPoints}
         color="accent"
-        style={styles.column}
+        style={styles.bar}
       />
       <AppText
         variant="footnote"
@@ -76,13 +80,16 @@ export const ScoreBreakdown = ({
       />
       {parts.penaltyPoints > 0 && (
         <View accessible style={styles.row}>
-          <AppText variant="subhead" style={styles.column}>
+          <AppText variant="subhead" style={styles.penaltyLabel}>
             {issueCount === 1 ? '1 warning' : `${issueCount} warnings`}
           </AppText>
           <AppText variant="footnoteStrong" color="loss" tabular>
             −{parts.penaltyPoints}
           </AppText>
         </View>
+      )}
+      {score === 0 && (
+        <Note icon="information-circle-outline">Scores don't go below 0.</Note>
       )}
       {parts.isLossCapped && (
         <Note icon="information-circle-outline">
@@ -94,6 +101,12 @@ export const ScoreBreakdown = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  column: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  bar: { flexGrow: 1, flexBasis: '30%' },
+  penaltyLabel: { flex: 1 },
 });
