@@ -16,7 +16,7 @@ MAX_MEMORY_GB = 64
 MIN_STORAGE_TO_MEMORY_RATIO = 8
 
 _CODE_SUFFIX_PATTERN = re.compile(r"[a-z]+\d{3,}([a-z].*)")
-_UNITLESS_CAPACITIES = frozenset({"32", "64", "128", "256", "512"})
+UNITLESS_CAPACITIES = frozenset({"32", "64", "128", "256", "512"})
 _OPTION_DIMENSIONS = {
     (name, get_entry_text(value)): [
         other.dimension
@@ -59,7 +59,14 @@ def _drop_objects(offer: Offer) -> Terms:
     return tuple(
         term
         for index, term in enumerate(extras)
-        if term.dimension == "capacity"
+        if (
+            term.dimension == "capacity"
+            or (
+                offer.category.has_components
+                and is_option(term, offer.category_name)
+                and term.role is not Role.NUMBER
+            )
+        )
         and not any(
             later.role in OBJECT_ROLES
             and not (offer.category.has_components and is_component(later))
@@ -79,7 +86,7 @@ def _read_values(terms: Terms, offer: Offer, model: Term | None) -> dict[str, se
             values[term.dimension].add(term.text)
         elif term.role is Role.NUMBER and term.text in category.screen_sizes:
             values["screen"].add(f"{term.text}inch")
-        elif has_line and term.text in _UNITLESS_CAPACITIES:
+        elif has_line and term.text in UNITLESS_CAPACITIES:
             values["capacity"].add(f"{term.text}gb")
         elif category.has_components and term.categories == ("graphics_cards",):
             next_term = get_term(terms, index + 1)

@@ -5,7 +5,7 @@ from quidflip.matching.offers import Offer
 from quidflip.matching.terms import FAMILY_ROLES, MODEL_ROLES, OBJECT_ROLES, Role, get_term
 
 _IDENTITY_ROLES = MODEL_ROLES | {Role.LINE}
-_CLOSING_ROLES = MODEL_ROLES | {Role.SEPARATOR, Role.MEASURE, Role.COUNT, Role.NEW}
+_CLOSING_ROLES = MODEL_ROLES | {Role.SEPARATOR, Role.MEASURE, Role.COUNT, Role.NEW, Role.ONLY}
 
 
 def find_other_object(offer: Offer) -> int | None:
@@ -79,7 +79,10 @@ def _is_extra(offer: Offer, index: int) -> bool:
     if term.role is Role.NOUN and not is_component(term) and terms[evidence_index].dimension:
         return True  # A controller has no capacity, so "PS4 1TB controller" is a console.
     # In "camera case" the object ends the product's own phrase, and in "camera, case" it does not.
-    return any(other.role in _CLOSING_ROLES for other in terms[evidence_index + 1 : index])
+    return any(
+        other.role in _CLOSING_ROLES or other.text == "body"
+        for other in terms[evidence_index + 1 : index]
+    )
 
 
 def _is_counted(offer: Offer, index: int) -> bool:

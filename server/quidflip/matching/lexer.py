@@ -6,11 +6,12 @@ from functools import lru_cache
 from quidflip.matching.lexicon import LEXICON
 from quidflip.matching.scanner import TITLE_CACHE_SIZE, is_numbered_word, scan_words
 from quidflip.matching.terms import SEPARATOR, Role, Term, Terms, get_term
-from quidflip.matching.vocabulary_files import ALIASES
+from quidflip.matching.vocabulary_files import ALIASES, CATEGORIES
 from quidflip.matching.word_classes import classify_word
 
 MAX_CODE_PREFIX_LENGTH = 3
 
+_CODE_SUFFIXES = frozenset({"r", "s", "x"})
 _PLUS = LEXICON["plus"]
 _AND = LEXICON["and"]
 _ROLES_BEFORE_PLUS = frozenset({Role.CODE, Role.NUMBER, Role.WORD, Role.VARIANT})
@@ -84,6 +85,11 @@ def _is_code_prefix(phrase: str, term: Term, previous_term: Term, next_term: Ter
         return False
     if not next_term.text[0].isdigit() and (len(phrase) > 1 or next_term.text.startswith(phrase)):
         return False
+    if (
+        previous_term.role is Role.LINE
+        and phrase in CATEGORIES[previous_term.categories[0]].variant_texts
+    ):
+        return False
     if term.role is Role.WORD:
         return True
     # After a brand, a short word starts a code: "Sennheiser HD 600", "Sony RX 100".
@@ -93,7 +99,11 @@ def _is_code_prefix(phrase: str, term: Term, previous_term: Term, next_term: Ter
 
 def _is_code_suffix(previous_term: Term, term: Term, next_phrases: list[tuple[str, Term]]) -> bool:
     starts_code = bool(next_phrases) and next_phrases[0][1].role in (Role.NUMBER, Role.CODE)
-    return previous_term.role is Role.NUMBER and term.role is Role.WORD and not starts_code
+    is_open_code = previous_term.role is Role.CODE and previous_term.text[-1].isdigit()
+    takes_suffix = previous_term.role is Role.NUMBER or (
+        is_open_code and term.text in _CODE_SUFFIXES
+    )
+    return takes_suffix and term.role is Role.WORD and not starts_code
 
 
 def _resolve_plus(terms: Terms, index: int) -> Term:

@@ -19,7 +19,6 @@ from quidflip.matching.selection import (
 from quidflip.matching.suggestions import suggest_words
 from quidflip.matching.titles import ParsedTitle, parse_title
 
-CANDIDATE_CACHE_SIZE = 8
 STEP_CACHE_SIZE = 128
 
 # Returns the sales whose index tokens include all the given ones.
@@ -27,13 +26,12 @@ SaleLoader = Callable[[tuple[str, ...]], Iterable[ParsedSale]]
 
 
 class Matcher:
-    """Each step is cached by its inputs, so titles sorted by product key share most of the work."""
+    """Caches each step for the latest candidate sales, so sort titles by their product key."""
 
     def __init__(self, load_sales: SaleLoader) -> None:
-        def load_candidates(tokens: tuple[str, ...]) -> CandidateSales:
-            return CandidateSales(load_sales(tokens) if tokens else ())
-
-        self._load_candidates = lru_cache(CANDIDATE_CACHE_SIZE)(load_candidates)
+        self._load_sales = load_sales
+        self._candidate_tokens: tuple[str, ...] = ()
+        self._candidates = CandidateSales(())
         self._select_product = lru_cache(STEP_CACHE_SIZE)(CandidateSales.select_product)
         self._select_version = lru_cache(STEP_CACHE_SIZE)(select_version_sales)
         self._value_selection = lru_cache(STEP_CACHE_SIZE)(value_selection)
@@ -67,3 +65,12 @@ class Matcher:
         return self._select_product(
             candidates, listing.product, candidates.name_words.intersection(listing.mentions)
         )
+
+    def _load_candidates(self, tokens: tuple[str, ...]) -> CandidateSales:
+        if tokens != self._candidate_tokens:
+            self._candidates = CandidateSales(self._load_sales(tokens) if tokens else ())
+            self._candidate_tokens = tokens
+            self._select_product.cache_clear()
+            self._select_version.cache_clear()
+            self._value_selection.cache_clear()
+        return self._candidates

@@ -2,6 +2,7 @@
 
 import re
 
+from quidflip.matching.details import UNITLESS_CAPACITIES
 from quidflip.matching.offers import Offer
 from quidflip.matching.terms import (
     FAMILY_ROLES,
@@ -68,7 +69,10 @@ def _get_previous_role(terms: Terms, index: int, skipped_roles: frozenset[Role])
 def _is_line_model(terms: Terms, index: int) -> bool:
     """Return whether the term at index is the "13" of "iPhone 13", and not a part number."""
     previous_role = _get_previous_role(terms, index, _ROLES_WITHIN_LINE_NAME)
-    return previous_role in MAKER_ROLES and not is_specific_code(terms[index].text)
+    text = terms[index].text
+    return previous_role in MAKER_ROLES and not (
+        is_specific_code(text) or text in UNITLESS_CAPACITIES
+    )
 
 
 def _is_model(terms: Terms, index: int) -> bool:

@@ -148,6 +148,17 @@ def _is_complete_name(model: Term | None, offer: Offer) -> bool:
     category = offer.category
     if category.is_colour_significant or (model and category.model_pattern):
         return True
+    if model and not (
+        is_specific_code(model.text)
+        or model.dimension
+        or category.is_component
+        or offer.has_own_line
+    ):
+        # A short model has editions ("AE-1 Program"), which a noun after them does not rule out.
+        has_evidence = any(
+            term.role is Role.MARKER or term.dimension == "capacity" for term in offer.subject
+        )
+        return category.is_model_sufficient and has_evidence
     is_model_sufficient = category.is_model_sufficient or (model and is_specific_code(model.text))
     return bool(is_model_sufficient) and any(
         offer.is_item_evidence(term) or is_option(term, offer.category_name) or term.dimension

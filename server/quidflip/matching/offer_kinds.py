@@ -17,6 +17,8 @@ from quidflip.matching.terms import (
     get_term,
 )
 
+MAX_SIBLING_DISTANCE = 3
+
 _COUNT_WORDS = frozenset({"two", "three", "four", "five", "six", "ten"})
 _TRAILING_COUNT_PATTERN = re.compile(r"x(?:[2-9]|[1-5]0)")
 _OPENING_ROLES = frozenset({Role.FILLER, Role.SEPARATOR, Role.SEALED, Role.NEW, Role.STOP})
@@ -99,7 +101,7 @@ def _has_second_code(offer: Offer) -> bool:
     if (
         connector.role is not Role.AND
         or code.role is not Role.CODE
-        or not is_specific_code(code.text)
+        or not (is_specific_code(code.text) and code.text[0].isalpha())
     ):
         return False
     return all(term.role not in (Role.ACCESSORY, Role.FITTED_PART) for term in offer.extras[2:5])
@@ -150,6 +152,11 @@ def _get_variant(terms: Terms, index: int) -> str:
 
 
 def _is_sibling(model: Term, term: Term) -> bool:
-    """Return whether two models have the same letters before a number of the same length."""
+    """Return whether two models are of one range, as "12" and "13" or "S22" and "S23" are."""
+    if model.text.isdecimal() and term.text.isdecimal() and len(model.text) <= 2:
+        return (
+            abs(int(model.text) - int(term.text)) <= MAX_SIBLING_DISTANCE
+            and term.role is Role.NUMBER
+        )
     shapes = {re.sub(r"\d", "0", re.sub(r"[a-z]+$", "", text)) for text in (model.text, term.text)}
     return len(shapes) == 1 and term.role is not Role.GENERATION

@@ -3,12 +3,16 @@
 import math
 from collections import defaultdict
 from functools import cached_property
+from typing import NamedTuple
 
 from quidflip.matching.prices import MIN_SALE_COUNT, calculate_median_log_price
 from quidflip.matching.sales import ParsedSale
 
 MIN_LOG_PRICE_EFFECT = math.log(1.15)
 MIN_T_STATISTIC = 2.0
+# Raising a valuation needs stronger evidence than lowering it.
+MIN_RAISING_T_STATISTIC = 3.0
+MIN_VARIANCE = 1e-6
 # A word that lowers the price further than this names other goods, not a worse condition.
 MIN_LOG_CONDITION_EFFECT = -math.log(1.7)
 # Prices are clipped to this distance from the median, so that one sale cannot make an effect.
@@ -16,6 +20,18 @@ MAX_LOG_PRICE_OFFSET = math.log(2)
 # Groups grow with the sample, because among many sales some rare word always differs by chance.
 GROUP_SIZE_EXPONENT = 0.45
 MAX_SPLIT_COUNT = 6
+
+
+class WordEffect(NamedTuple):
+    t_statistic: float
+    word: str
+    log_price_difference: float
+
+    def applies_to(self, wording: frozenset[str]) -> bool:
+        if self.word in wording:
+            return self.log_price_difference < 0 or self.t_statistic >= MIN_RAISING_T_STATISTIC
+        # A listing that is silent on a flaw may still have it, so the cheaper sales stay.
+        return not MIN_LOG_CONDITION_EFFECT < self.log_price_difference < 0
 
 
 class SaleGroup:
@@ -37,11 +53,7 @@ class SaleGroup:
         return group
 
     def _choose_word(self, wording: frozenset[str]) -> str | None:
-        # A listing that is silent on a flaw may still have it, so the cheaper sales stay.
-        for word, effect in self._effects.items():
-            if word in wording or not MIN_LOG_CONDITION_EFFECT < effect < 0:
-                return word
-        return None
+        return next((effect.word for effect in self._effects if effect.applies_to(wording)), None)
 
     def _get_child(self, word: str, *, has_word: bool) -> "SaleGroup":
         if (word, has_word) not in self._children:
@@ -50,11 +62,11 @@ class SaleGroup:
         return self._children[word, has_word]
 
     @cached_property
-    def _effects(self) -> dict[str, float]:
+    def _effects(self) -> list[WordEffect]:
         return _measure_effects(self.sales, self._min_size)
 
 
-def _measure_effects(sales: list[ParsedSale], min_group_size: int) -> dict[str, float]:
+def _measure_effects(sales: list[ParsedSale], min_group_size: int) -> list[WordEffect]:
     """Return the differences in mean log price that pass a two-sample t-test, clearest first."""
     offsets = _calculate_offsets(sales)
     offsets_by_word = defaultdict(list)
@@ -62,19 +74,19 @@ def _measure_effects(sales: list[ParsedSale], min_group_size: int) -> dict[str, 
         for word in sale.title.wording:
             offsets_by_word[word].append(offset)
     total_variation = math.fsum(offset**2 for offset in offsets)
-    findings = []
+    effects = []
     for word, word_offsets in offsets_by_word.items():
         count, other_count = len(word_offsets), len(sales) - len(word_offsets)
         if min(count, other_count) < min_group_size:
             continue
         effective_count = count * other_count / len(sales)
-        effect = math.fsum(word_offsets) / effective_count
-        explained_variation = effect**2 * effective_count
+        difference = math.fsum(word_offsets) / effective_count
+        explained_variation = difference**2 * effective_count
         residual_variance = (total_variation - explained_variation) / (len(sales) - 2)
-        is_significant = explained_variation >= MIN_T_STATISTIC**2 * residual_variance
-        if is_significant and abs(effect) >= MIN_LOG_PRICE_EFFECT:
-            findings.append((explained_variation, word, effect))
-    return {word: effect for _, word, effect in sorted(findings, reverse=True)}
+        t_statistic = math.sqrt(explained_variation / max(residual_variance, MIN_VARIANCE))
+        if t_statistic >= MIN_T_STATISTIC and abs(difference) >= MIN_LOG_PRICE_EFFECT:
+            effects.append(WordEffect(t_statistic, word, difference))
+    return sorted(effects, reverse=True)
 
 
 def _calculate_offsets(sales: list[ParsedSale]) -> list[float]:

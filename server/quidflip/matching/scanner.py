@@ -22,6 +22,8 @@ _ZOOM_START = "10|11|12|14|16|17|18|24|28|55|70|75|100"
 
 # Patterns are tried in order at the start of each word. A template gives the normalised words.
 _NUMBER_REWRITES = (
+    (r"(?<=mm )([0-5]\.\d)(?! ?(?:in|\"))", "f/{0}"),
+    (rf"\d\d?[ -]?cores?{_END}(?! ?(?:i\d|2 ?duo|ultra))", IGNORED_WORD),
     (rf"\d+ ?% batt(?:ery)?{_END}|\d\d?,\d{_END}(?!,)", IGNORED_WORD),
     (rf"(\d{{1,3}})/([1-3]\d\d){_END}(?! ?gb|/)", "{0}-{1}"),
     (rf"(\d\d?) ?(?:st|nd|rd|th)(?:[ -]?gen(?:eration)?)?{_END}", "gen:{0}"),
@@ -62,6 +64,7 @@ _OTHER_REWRITES = (
     (rf"(?:psa|bgs|cgc) ?(\d\d?(?:\.5)?){_END}", "graded grade:{0}"),
     (r"batt(?:ery)?[ :-]*\d+ ?%", IGNORED_WORD),
     (rf"mens? ?(?:&|and|/)? ?(?:gs|youth|boys|kids){_END}", "mens"),
+    (r"(dr|mr|st)\.", "{0}"),
     (r"w/o(?:ut)?\b", "without"),
     (r"(?<=[a-z0-9])\+(?![a-z0-9])", "plus"),
     (r"\+", "+"),

@@ -15,7 +15,7 @@ from quidflip.matching.sales import ParsedSale
 from quidflip.matching.similarity import Description, list_description
 from quidflip.matching.terms import Role
 from quidflip.matching.titles import ParsedTitle
-from quidflip.matching.versions import select_condition, select_version
+from quidflip.matching.versions import include_smaller_capacities, select_condition, select_version
 
 # The upper quartile may be this many times the lower one.
 MAX_PRICE_SPREAD = Decimal("1.8")
@@ -29,6 +29,7 @@ class Version(NamedTuple):
     details: tuple[tuple[str, frozenset[str]], ...]
     description: Description | None  # None where the description does not set the price.
     is_new: bool
+    is_computer: bool
 
     @classmethod
     def from_title(cls, title: ParsedTitle) -> Self:
@@ -37,6 +38,7 @@ class Version(NamedTuple):
             details=tuple(title.details.items()),
             description=list_description(title) if is_described else None,
             is_new=bool(title.conditions) and Role.FAULTY not in title.conditions,
+            is_computer=title.product.category.has_components,
         )
 
 
@@ -66,9 +68,13 @@ def select_version_sales(product_sales: ProductSales, version: Version) -> Selec
     if not version.is_new:
         sales = [sale for sale in selection.sales if Role.SEALED not in sale.conditions]
         selection = selection.keep_sales(sales, ExclusionReason.SEALED)
-    selection = selection.keep_sales(
-        select_version(details, selection.sales), ExclusionReason.OTHER_VARIANT
-    )
+    sales = select_version(details, selection.sales)
+    if version.is_computer and len(sales) < MIN_SALE_COUNT:
+        # Computers come in so many configurations that lesser ones stand in for a rare one.
+        sales = select_version(
+            include_smaller_capacities(details, selection.sales), selection.sales
+        )
+    selection = selection.keep_sales(sales, ExclusionReason.OTHER_VARIANT)
     return selection.keep_sales(
         select_condition(selection.sales, is_new=version.is_new), ExclusionReason.SEALED
     )

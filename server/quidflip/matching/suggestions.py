@@ -14,7 +14,7 @@ MAX_SUGGESTION_COUNT = 5
 
 def suggest_words(listing: ParsedTitle, sales: Iterable[ParsedSale]) -> tuple[str, ...]:
     """Return what the sales' names most often add to listing's, such as "13 Pro" for "iPhone"."""
-    required_tokens = set(tokenize_query(listing.display_name))
+    required_tokens = set(tokenize_query(listing.display_name)) - listing.product.nouns
     known_tokens = set(tokenize_title(listing.display_name))
     name_counts = Counter(build_product_name(sale.comparable.title) for sale in sales)
     additions: Counter[str] = Counter()

@@ -34,6 +34,18 @@ def select_version(details: Details, sales: list[ParsedSale]) -> list[ParsedSale
     return sales
 
 
+def include_smaller_capacities(details: Details, sales: list[ParsedSale]) -> Details:
+    """Return details widened to the smaller memory and storage sizes among sales."""
+    widened_details = dict(details)
+    for dimension in details.keys() & {"capacity", "memory"}:
+        max_size_gb = max(map(parse_capacity_gb, details[dimension]))
+        sizes = {size for sale in sales for size in sale.title.details.get(dimension, ())}
+        widened_details[dimension] |= {
+            size for size in sizes if parse_capacity_gb(size) < max_size_gb
+        }
+    return widened_details
+
+
 def select_condition(sales: list[ParsedSale], *, is_new: bool) -> list[ParsedSale]:
     """Keep the new sales for a new listing, if there are enough, and otherwise the used ones."""
     new_sales = [sale for sale in sales if sale.conditions]

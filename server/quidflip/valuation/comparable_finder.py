@@ -2,7 +2,8 @@
 
 from datetime import date, timedelta
 
-from sqlmodel import Session, col, select
+from sqlalchemy import bindparam, select
+from sqlmodel import Session, col
 
 from quidflip.marketplace.models import Sale
 from quidflip.matching.matcher import Matcher
@@ -12,6 +13,18 @@ from quidflip.matching.sales import ParsedSale, parse_sale
 SALE_WINDOW_DAYS = 90
 # Bounds the time of one request. A name with more sales than this is valued from the newest.
 MAX_CANDIDATE_COUNT = 10_000
+
+_SELECT_CANDIDATES = (
+    select(
+        col(Sale.id), col(Sale.title), col(Sale.price_gbp), col(Sale.sold_at), col(Sale.condition)
+    )
+    .where(
+        col(Sale.title_tokens).contains(bindparam("tokens")),
+        col(Sale.sold_at) >= bindparam("window_start"),
+    )
+    .order_by(col(Sale.sold_at).desc(), col(Sale.id))
+    .limit(bindparam("row_count"))
+)
 
 
 class ComparableFinder:
@@ -30,19 +43,13 @@ class ComparableFinder:
         return self._matcher.suggest_words(title)
 
     def _load_sales(self, tokens: tuple[str, ...]) -> list[ParsedSale]:
-        statement = (
-            select(col(Sale.id), col(Sale.title), col(Sale.price_gbp), col(Sale.sold_at))
-            .add_columns(col(Sale.condition))
-            .where(
-                col(Sale.title_tokens).contains(list(tokens)),
-                col(Sale.sold_at) >= self._window_start,
-            )
-            .order_by(col(Sale.sold_at).desc(), col(Sale.id))
-            .limit(MAX_CANDIDATE_COUNT)
-        )
+        parameters = {
+            "tokens": list(tokens),
+            "window_start": self._window_start,
+            "row_count": MAX_CANDIDATE_COUNT,
+        }
+        rows = self._session.connection().execute(_SELECT_CANDIDATES, parameters)
         return [
             parse_sale(Comparable(sale_id, title, price_gbp, sold_at), condition)
-            for sale_id, title, price_gbp, sold_at, condition in self._session.connection().execute(
-                statement
-            )
+            for sale_id, title, price_gbp, sold_at, condition in rows
         ]
