@@ -1,7 +1,7 @@
 """A title's category, which sets its fee rate and parcel band."""
 
-from quidflip.matching.titles import parse_title
-from quidflip.matching.vocabulary_files import CATEGORIES, UNKNOWN_CATEGORY, ParcelBand
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES, UNKNOWN_CATEGORY, ParcelBand
+from quidflip.matching.parsing.titles import parse_title
 
 __all__ = [
     "UNKNOWN_CATEGORY",

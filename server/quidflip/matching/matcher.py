@@ -4,20 +4,20 @@ from collections.abc import Callable, Iterable
 from dataclasses import replace
 from functools import lru_cache
 
-from quidflip.matching.candidates import CandidateSales, ProductSales
-from quidflip.matching.offers import OfferKind
-from quidflip.matching.prices import MIN_SALE_COUNT
-from quidflip.matching.products import list_candidate_tokens, names_product
-from quidflip.matching.results import Match, NoMatch, NoMatchReason
-from quidflip.matching.sales import ParsedSale
-from quidflip.matching.selection import (
+from quidflip.matching.comparing.candidates import CandidateSales, ProductSales
+from quidflip.matching.comparing.prices import MIN_SALE_COUNT
+from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.comparing.selection import (
     Version,
     get_max_price_spread,
     select_version_sales,
     value_selection,
 )
-from quidflip.matching.suggestions import suggest_words
-from quidflip.matching.titles import ParsedTitle, parse_title
+from quidflip.matching.comparing.suggestions import suggest_words
+from quidflip.matching.parsing.offers import OfferKind
+from quidflip.matching.parsing.titles import ParsedTitle, parse_title
+from quidflip.matching.products import list_candidate_tokens, names_product
+from quidflip.matching.results import Match, NoMatch, NoMatchReason
 
 STEP_CACHE_SIZE = 128
 

@@ -1,9 +1,9 @@
 """Normalised product names, for the sale index, sold-price feeds and caches."""
 
-from quidflip.matching.offers import OfferKind
-from quidflip.matching.product_identity import Product
-from quidflip.matching.software import SOFTWARE_CATEGORIES
-from quidflip.matching.titles import ParsedTitle, parse_title
+from quidflip.matching.parsing.offers import OfferKind
+from quidflip.matching.parsing.product_identity import Product
+from quidflip.matching.parsing.software import SOFTWARE_CATEGORIES
+from quidflip.matching.parsing.titles import ParsedTitle, parse_title
 
 MIN_NAME_TERM_COUNT = 2
 MIN_DESCRIPTION_TERM_COUNT = 3
@@ -53,19 +53,23 @@ def build_sold_query(title: str) -> str | None:
         return None
     product = parsed_title.product
     is_named = product.lines or product.models or product.distinctive_words
-    is_series_needed = product.category.is_component or not (product.lines or product.models)
     words = [
-        *sorted(
-            product.lines
-            or (() if product.category.is_component and product.series else product.brands)
-        ),
-        *sorted(product.series if is_series_needed else ()),
+        *_list_makers(product),
         *product.words,
         *product.models[:1],
         *sorted(product.variants, reverse=True),
         *sorted(() if is_named and product.kind is OfferKind.ITEM else product.nouns),
     ]
     return " ".join(words)
+
+
+def _list_makers(product: Product) -> list[str]:
+    """Return the line, series or brand that every title of product can be expected to give."""
+    if product.lines:
+        return sorted(product.lines)
+    if product.category.is_component and product.series:
+        return [min(sorted(product.series), key=len)]  # "RTX", which titles prefer to "GeForce".
+    return sorted(product.brands) + ([] if product.models else sorted(product.series))
 
 
 def build_product_name(title: str) -> str | None:

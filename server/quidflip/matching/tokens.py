@@ -3,12 +3,12 @@
 import re
 from functools import lru_cache
 
-from quidflip.matching.lexer import read_terms
-from quidflip.matching.lexicon import LEXICON, build_phrase_key
-from quidflip.matching.scanner import WORD_CACHE_SIZE, scan_words
-from quidflip.matching.terms import MAKER_ROLES, Role, Term
-from quidflip.matching.vocabulary_files import CATEGORIES, get_entry_text
-from quidflip.matching.word_classes import classify_word
+from quidflip.matching.lexing.lexer import read_terms
+from quidflip.matching.lexing.lexicon import LEXICON, build_phrase_key
+from quidflip.matching.lexing.scanner import WORD_CACHE_SIZE, scan_words
+from quidflip.matching.lexing.terms import MAKER_ROLES, Role, Term
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES, get_entry_text
+from quidflip.matching.lexing.word_classes import classify_word
 
 _UNINDEXED_ROLES = frozenset({Role.SEPARATOR, Role.STOP, Role.WITH, Role.AND, Role.OR, Role.FOR})
 _CODE_STEM_PATTERN = re.compile(r"([a-z]+)(\d+)")

@@ -2,9 +2,9 @@ from datetime import date, timedelta
 from decimal import Decimal
 from itertools import count
 
+from quidflip.matching.comparing.sales import parse_sale
 from quidflip.matching.matcher import Matcher
 from quidflip.matching.results import Comparable, Match
-from quidflip.matching.sales import parse_sale
 from quidflip.matching.tokens import tokenize_title
 
 NEWEST_SALE_DATE = date(2027, 1, 8)

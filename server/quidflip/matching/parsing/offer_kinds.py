@@ -3,10 +3,7 @@
 import re
 from itertools import pairwise
 
-from quidflip.matching.details import is_option
-from quidflip.matching.model_codes import is_specific_code
-from quidflip.matching.offers import Offer, OfferKind
-from quidflip.matching.terms import (
+from quidflip.matching.lexing.terms import (
     MAKER_ROLES,
     MODEL_ROLES,
     OBJECT_ROLES,
@@ -16,6 +13,9 @@ from quidflip.matching.terms import (
     Terms,
     get_term,
 )
+from quidflip.matching.parsing.details import is_option
+from quidflip.matching.parsing.model_codes import is_specific_code
+from quidflip.matching.parsing.offers import Offer, OfferKind
 
 MAX_SIBLING_DISTANCE = 3
 

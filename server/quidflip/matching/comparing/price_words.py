@@ -5,8 +5,8 @@ from collections import defaultdict
 from functools import cached_property
 from typing import NamedTuple
 
-from quidflip.matching.prices import MIN_SALE_COUNT, calculate_median_log_price
-from quidflip.matching.sales import ParsedSale
+from quidflip.matching.comparing.prices import MIN_SALE_COUNT, calculate_median_log_price
+from quidflip.matching.comparing.sales import ParsedSale
 
 MIN_LOG_PRICE_EFFECT = math.log(1.15)
 MIN_T_STATISTIC = 2.0

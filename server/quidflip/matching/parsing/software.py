@@ -2,11 +2,18 @@
 
 import re
 
-from quidflip.matching.details import is_option
-from quidflip.matching.names import Name
-from quidflip.matching.offers import Offer
-from quidflip.matching.terms import FAMILY_ROLES, MODEL_ROLES, WORD_ROLES, Role, Term, get_term
-from quidflip.matching.vocabulary_files import CATEGORIES
+from quidflip.matching.lexing.terms import (
+    FAMILY_ROLES,
+    MODEL_ROLES,
+    WORD_ROLES,
+    Role,
+    Term,
+    get_term,
+)
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES
+from quidflip.matching.parsing.details import is_option
+from quidflip.matching.parsing.names import Name
+from quidflip.matching.parsing.offers import Offer
 
 SOFTWARE_CATEGORIES = {category.software_category for category in CATEGORIES.values()} - {""}
 

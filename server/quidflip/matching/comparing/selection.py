@@ -6,16 +6,20 @@ from decimal import Decimal
 from functools import cached_property
 from typing import NamedTuple, Self
 
-from quidflip.matching.candidates import ProductSales
-from quidflip.matching.price_words import SaleGroup
-from quidflip.matching.prices import MIN_SALE_COUNT, calculate_quartiles, remove_outliers
-from quidflip.matching.product_identity import Product
+from quidflip.matching.comparing.candidates import ProductSales
+from quidflip.matching.comparing.price_words import SaleGroup
+from quidflip.matching.comparing.prices import MIN_SALE_COUNT, calculate_quartiles, remove_outliers
+from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.comparing.similarity import Description, list_description
+from quidflip.matching.comparing.versions import (
+    include_smaller_capacities,
+    select_condition,
+    select_version,
+)
+from quidflip.matching.lexing.terms import Role
+from quidflip.matching.parsing.product_identity import Product
+from quidflip.matching.parsing.titles import ParsedTitle
 from quidflip.matching.results import ExclusionReason, Match, NoMatch, NoMatchReason
-from quidflip.matching.sales import ParsedSale
-from quidflip.matching.similarity import Description, list_description
-from quidflip.matching.terms import Role
-from quidflip.matching.titles import ParsedTitle
-from quidflip.matching.versions import include_smaller_capacities, select_condition, select_version
 
 # The upper quartile may be this many times the lower one.
 MAX_PRICE_SPREAD = Decimal("1.8")

@@ -5,12 +5,12 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from functools import cached_property
 
-from quidflip.matching.comparison import Relation, compare_products
-from quidflip.matching.offers import OfferKind
-from quidflip.matching.product_identity import Product
+from quidflip.matching.comparing.comparison import Relation, compare_products
+from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.comparing.similarity import DescriptionIndex
+from quidflip.matching.parsing.offers import OfferKind
+from quidflip.matching.parsing.product_identity import Product
 from quidflip.matching.results import ExclusionReason
-from quidflip.matching.sales import ParsedSale
-from quidflip.matching.similarity import DescriptionIndex
 
 MAX_MORE_SPECIFIC_RATIO = 3
 MIN_MAIN_MODEL_SHARE = 0.8

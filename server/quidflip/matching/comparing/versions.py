@@ -4,9 +4,9 @@ import math
 import re
 from collections import defaultdict
 
-from quidflip.matching.details import Details, parse_capacity_gb
-from quidflip.matching.prices import MIN_SALE_COUNT, calculate_median_log_price
-from quidflip.matching.sales import ParsedSale
+from quidflip.matching.comparing.prices import MIN_SALE_COUNT, calculate_median_log_price
+from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.parsing.details import Details, parse_capacity_gb
 
 # Groups of sales whose median prices are within 10% count as equal in price.
 LOG_PRICE_TOLERANCE = math.log(1.1)

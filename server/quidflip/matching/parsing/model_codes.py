@@ -2,9 +2,7 @@
 
 import re
 
-from quidflip.matching.details import UNITLESS_CAPACITIES
-from quidflip.matching.offers import Offer
-from quidflip.matching.terms import (
+from quidflip.matching.lexing.terms import (
     FAMILY_ROLES,
     MAKER_ROLES,
     MODEL_ROLES,
@@ -13,6 +11,8 @@ from quidflip.matching.terms import (
     Terms,
     get_term,
 )
+from quidflip.matching.parsing.details import UNITLESS_CAPACITIES
+from quidflip.matching.parsing.offers import Offer
 
 _SPECIFIC_CODE_PATTERN = re.compile(r"\d{4,}|(?=.*[a-z-])(?:.*\d{3}.*|[a-z]+0\d|.{5,})")
 _ROLES_WITHIN_LINE_NAME = WORD_ROLES | {

@@ -3,15 +3,15 @@
 import re
 from typing import NamedTuple
 
-from quidflip.matching.category_inference import is_component
-from quidflip.matching.details import Details
-from quidflip.matching.lexicon import is_everyday_word
-from quidflip.matching.model_codes import is_specific_code
-from quidflip.matching.names import Name
-from quidflip.matching.offer_kinds import classify_kind
-from quidflip.matching.offers import Offer, OfferKind
-from quidflip.matching.terms import MAKER_ROLES, Role, Term
-from quidflip.matching.vocabulary_files import CATEGORIES, Category
+from quidflip.matching.lexing.lexicon import is_everyday_word
+from quidflip.matching.lexing.terms import MAKER_ROLES, Role, Term
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES, Category
+from quidflip.matching.parsing.category_inference import is_component
+from quidflip.matching.parsing.details import Details
+from quidflip.matching.parsing.model_codes import is_specific_code
+from quidflip.matching.parsing.names import Name
+from quidflip.matching.parsing.offer_kinds import classify_kind
+from quidflip.matching.parsing.offers import Offer, OfferKind
 
 
 class Product(NamedTuple):

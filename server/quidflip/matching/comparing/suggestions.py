@@ -3,10 +3,10 @@
 from collections import Counter
 from collections.abc import Iterable
 
-from quidflip.matching.prices import MIN_SALE_COUNT
+from quidflip.matching.comparing.prices import MIN_SALE_COUNT
+from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.parsing.titles import ParsedTitle
 from quidflip.matching.products import build_product_name
-from quidflip.matching.sales import ParsedSale
-from quidflip.matching.titles import ParsedTitle
 from quidflip.matching.tokens import tokenize_query, tokenize_title
 
 MAX_SUGGESTION_COUNT = 5

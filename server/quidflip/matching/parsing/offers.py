@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
-from quidflip.matching.terms import OBJECT_ROLES, Role, Term, Terms
-from quidflip.matching.vocabulary_files import CATEGORIES, Category
+from quidflip.matching.lexing.terms import OBJECT_ROLES, Role, Term, Terms
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES, Category
 
 
 class OfferKind(StrEnum):

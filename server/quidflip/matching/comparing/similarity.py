@@ -3,10 +3,10 @@
 import math
 from collections import Counter, defaultdict
 
-from quidflip.matching.lexicon import is_everyday_word
-from quidflip.matching.prices import MIN_SALE_COUNT
-from quidflip.matching.sales import ParsedSale
-from quidflip.matching.titles import ParsedTitle
+from quidflip.matching.comparing.prices import MIN_SALE_COUNT
+from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.lexing.lexicon import is_everyday_word
+from quidflip.matching.parsing.titles import ParsedTitle
 
 MIN_SIMILARITY = 0.25
 # A sale must also be this similar relative to the REFERENCE_RANK-th most similar sale.

@@ -7,9 +7,10 @@ from functools import lru_cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from quidflip.matching.lexicon import LEXICON, UNITS
-from quidflip.matching.scanner import IGNORED_WORD, SEPARATOR_WORD, WORD_CACHE_SIZE
-from quidflip.matching.terms import FILLER, MAKER_ROLES, SEPARATOR, Role, Term
+from quidflip.matching.lexing.lexicon import LEXICON, UNITS
+from quidflip.matching.lexing.rewrites import IGNORED_WORD, SEPARATOR_WORD
+from quidflip.matching.lexing.scanner import WORD_CACHE_SIZE
+from quidflip.matching.lexing.terms import FILLER, MAKER_ROLES, SEPARATOR, Role, Term
 
 MIN_PLURAL_LENGTH = 4
 # Shorter words are too often one edit away from an unrelated word.

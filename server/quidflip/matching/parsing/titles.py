@@ -4,16 +4,20 @@ from functools import lru_cache
 from itertools import groupby
 from typing import NamedTuple
 
-from quidflip.matching.details import Details, is_option, read_details
-from quidflip.matching.lexer import read_terms
-from quidflip.matching.names import Name, read_name
-from quidflip.matching.offers import Offer, OfferKind
-from quidflip.matching.product_identity import Product, build_product, select_makers
-from quidflip.matching.scanner import TITLE_CACHE_SIZE
-from quidflip.matching.software import SOFTWARE_CATEGORIES, identify_software, read_software_name
-from quidflip.matching.subjects import read_offer
-from quidflip.matching.terms import FILLER, MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
-from quidflip.matching.vocabulary_files import ACCESSORY_CATEGORY, UNKNOWN_CATEGORY
+from quidflip.matching.lexing.lexer import read_terms
+from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE
+from quidflip.matching.lexing.terms import FILLER, MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
+from quidflip.matching.lexing.vocabulary_files import ACCESSORY_CATEGORY, UNKNOWN_CATEGORY
+from quidflip.matching.parsing.details import Details, is_option, read_details
+from quidflip.matching.parsing.names import Name, read_name
+from quidflip.matching.parsing.offers import Offer, OfferKind
+from quidflip.matching.parsing.product_identity import Product, build_product, select_makers
+from quidflip.matching.parsing.software import (
+    SOFTWARE_CATEGORIES,
+    identify_software,
+    read_software_name,
+)
+from quidflip.matching.parsing.subjects import read_offer
 
 _MENTION_ROLES = WORD_ROLES | MODEL_ROLES | {Role.COLOUR, Role.MARKER, Role.BRAND, Role.NOUN}
 _WORDING_ROLES = _MENTION_ROLES | {Role.FILLER, Role.ACCESSORY}

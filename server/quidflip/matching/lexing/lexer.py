@@ -3,11 +3,11 @@
 from collections.abc import Iterator, Mapping
 from functools import lru_cache
 
-from quidflip.matching.lexicon import LEXICON
-from quidflip.matching.scanner import TITLE_CACHE_SIZE, is_numbered_word, scan_words
-from quidflip.matching.terms import SEPARATOR, Role, Term, Terms, get_term
-from quidflip.matching.vocabulary_files import ALIASES, CATEGORIES
-from quidflip.matching.word_classes import classify_word
+from quidflip.matching.lexing.lexicon import LEXICON
+from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE, is_numbered_word, scan_words
+from quidflip.matching.lexing.terms import SEPARATOR, Role, Term, Terms, get_term
+from quidflip.matching.lexing.vocabulary_files import ALIASES, CATEGORIES
+from quidflip.matching.lexing.word_classes import classify_word
 
 MAX_CODE_PREFIX_LENGTH = 3
 

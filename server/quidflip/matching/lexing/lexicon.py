@@ -5,8 +5,13 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import replace
 
-from quidflip.matching.terms import Role, Term
-from quidflip.matching.vocabulary_files import CATEGORIES, DETAILS, ROLE_ENTRIES, get_entry_text
+from quidflip.matching.lexing.terms import Role, Term
+from quidflip.matching.lexing.vocabulary_files import (
+    CATEGORIES,
+    DETAILS,
+    ROLE_ENTRIES,
+    get_entry_text,
+)
 
 UNBRANDED = "unbranded"
 

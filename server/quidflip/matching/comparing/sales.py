@@ -4,12 +4,12 @@ import math
 from dataclasses import dataclass
 from functools import lru_cache
 
-from quidflip.matching.lexer import read_terms
+from quidflip.matching.lexing.lexer import read_terms
+from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE
+from quidflip.matching.lexing.terms import Role
 from quidflip.matching.listing_text import has_faulty_words, has_locked_words
+from quidflip.matching.parsing.titles import ParsedTitle, parse_title
 from quidflip.matching.results import Comparable
-from quidflip.matching.scanner import TITLE_CACHE_SIZE
-from quidflip.matching.terms import Role
-from quidflip.matching.titles import ParsedTitle, parse_title
 from quidflip.money import PENNY
 
 

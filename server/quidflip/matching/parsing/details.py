@@ -4,15 +4,16 @@ import re
 from collections import defaultdict
 from collections.abc import Mapping
 
-from quidflip.matching.category_inference import is_component
-from quidflip.matching.offers import Offer
-from quidflip.matching.terms import MODEL_ROLES, OBJECT_ROLES, Role, Term, Terms, get_term
-from quidflip.matching.vocabulary_files import CATEGORIES, DETAILS, get_entry_text
+from quidflip.matching.lexing.terms import MODEL_ROLES, OBJECT_ROLES, Role, Term, Terms, get_term
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES, DETAILS, get_entry_text
+from quidflip.matching.parsing.category_inference import is_component
+from quidflip.matching.parsing.offers import Offer
 
 # The values that a title states, by dimension.
 Details = Mapping[str, frozenset[str]]
 
-MAX_MEMORY_GB = 64
+MAX_COMPUTER_MEMORY_GB = 64
+MAX_DEVICE_MEMORY_GB = 16
 MIN_STORAGE_TO_MEMORY_RATIO = 8
 
 _CODE_SUFFIX_PATTERN = re.compile(r"[a-z]+\d{3,}([a-z].*)")
@@ -43,7 +44,7 @@ def parse_capacity_gb(text: str) -> float:
 
 def read_details(offer: Offer, model: Term | None) -> dict[str, set[str]]:
     values = _read_values(offer.subject, offer, model)
-    for dimension, extra_values in _read_values(_drop_objects(offer), offer, model).items():
+    for dimension, extra_values in _read_values(_list_own_details(offer), offer, model).items():
         values.setdefault(dimension, extra_values)
     if "capacity" in values:
         values["memory"], values["capacity"] = _split_capacities(values["capacity"], offer)
@@ -53,26 +54,21 @@ def read_details(offer: Offer, model: Term | None) -> dict[str, set[str]]:
     return values
 
 
-def _drop_objects(offer: Offer) -> Terms:
-    """Return the extras without the terms that describe an extra, as in "with 64GB SD card"."""
-    extras = offer.extras
-    return tuple(
-        term
-        for index, term in enumerate(extras)
-        if (
-            term.dimension == "capacity"
-            or (
-                offer.category.has_components
-                and is_option(term, offer.category_name)
-                and term.role is not Role.NUMBER
-            )
+def _list_own_details(offer: Offer) -> Terms:
+    """Return the product's details among the extras, which "with 64GB SD card" has none of."""
+    is_computer = offer.category.has_components
+    terms = []
+    for index, term in enumerate(offer.extras):
+        is_chip = (
+            is_computer and term.role is not Role.NUMBER and is_option(term, offer.category_name)
         )
-        and not any(
-            later.role in OBJECT_ROLES
-            and not (offer.category.has_components and is_component(later))
-            for later in extras[index + 1 : index + 3]
+        describes_extra = any(
+            later.role in OBJECT_ROLES and not (is_computer and is_component(later))
+            for later in offer.extras[index + 1 : index + 3]
         )
-    )
+        if (is_chip or term.dimension == "capacity") and not describes_extra:
+            terms.append(term)
+    return tuple(terms)
 
 
 def _read_values(terms: Terms, offer: Offer, model: Term | None) -> dict[str, set[str]]:
@@ -101,9 +97,11 @@ def _split_capacities(capacities: set[str], offer: Offer) -> tuple[set[str], set
     """Return the memory sizes and the storage sizes among capacities."""
     sizes_gb = {text: parse_capacity_gb(text) for text in capacities}
     if offer.category.has_components:
-        max_memory_gb = float(MAX_MEMORY_GB)
+        max_memory_gb = float(MAX_COMPUTER_MEMORY_GB)
     else:
-        max_memory_gb = min(16, max(sizes_gb.values()) / MIN_STORAGE_TO_MEMORY_RATIO)
+        max_memory_gb = min(
+            MAX_DEVICE_MEMORY_GB, max(sizes_gb.values()) / MIN_STORAGE_TO_MEMORY_RATIO
+        )
     memory_sizes = {text for text, size_gb in sizes_gb.items() if size_gb <= max_memory_gb}
     return memory_sizes, capacities - memory_sizes
 

@@ -1,8 +1,8 @@
 """Tells an object that comes with a product from one that is the item for sale."""
 
-from quidflip.matching.category_inference import is_component
-from quidflip.matching.offers import Offer
-from quidflip.matching.terms import FAMILY_ROLES, MODEL_ROLES, OBJECT_ROLES, Role, get_term
+from quidflip.matching.lexing.terms import FAMILY_ROLES, MODEL_ROLES, OBJECT_ROLES, Role, get_term
+from quidflip.matching.parsing.category_inference import is_component
+from quidflip.matching.parsing.offers import Offer
 
 _IDENTITY_ROLES = MODEL_ROLES | {Role.LINE}
 _CLOSING_ROLES = MODEL_ROLES | {Role.SEPARATOR, Role.MEASURE, Role.COUNT, Role.NEW, Role.ONLY}

@@ -2,10 +2,7 @@
 
 from dataclasses import replace
 
-from quidflip.matching.category_inference import infer_categories, is_component
-from quidflip.matching.extras import find_extra_start, find_other_object
-from quidflip.matching.offers import Offer, OfferKind
-from quidflip.matching.terms import (
+from quidflip.matching.lexing.terms import (
     FAMILY_ROLES,
     MAKER_ROLES,
     OBJECT_ROLES,
@@ -14,6 +11,9 @@ from quidflip.matching.terms import (
     Terms,
     get_term,
 )
+from quidflip.matching.parsing.category_inference import infer_categories, is_component
+from quidflip.matching.parsing.extras import find_extra_start, find_other_object
+from quidflip.matching.parsing.offers import Offer, OfferKind
 
 _NAME_ROLES = MAKER_ROLES | {Role.NOUN, Role.CODE, Role.WORD}
 _JOINED_ROLES = frozenset({Role.WORD, Role.COMMON, Role.COLOUR, Role.FILLER, Role.NEW, Role.SEALED})

@@ -9,9 +9,9 @@ from typing import TypeVar
 
 from pydantic import BaseModel, ConfigDict, TypeAdapter
 
-from quidflip.matching.terms import Role
+from quidflip.matching.lexing.terms import Role
 
-VOCABULARY_DIRECTORY = Path(__file__).parent / "vocabulary"
+VOCABULARY_DIRECTORY = Path(__file__).parents[1] / "vocabulary"
 
 UNKNOWN_CATEGORY = "other"
 ACCESSORY_CATEGORY = "accessories"

@@ -2,10 +2,10 @@
 
 from enum import Enum, auto
 
-from quidflip.matching.model_codes import is_specific_code
-from quidflip.matching.offers import OfferKind
-from quidflip.matching.product_identity import Product
-from quidflip.matching.vocabulary_files import UNKNOWN_CATEGORY
+from quidflip.matching.lexing.vocabulary_files import UNKNOWN_CATEGORY
+from quidflip.matching.parsing.model_codes import is_specific_code
+from quidflip.matching.parsing.offers import OfferKind
+from quidflip.matching.parsing.product_identity import Product
 
 MIN_SHARED_WORD_RATIO = 0.75
 MIN_FULL_NAME_WORD_COUNT = 2
@@ -43,12 +43,9 @@ def _is_same_maker(product: Product, sale: Product) -> bool:
     if bool(product.brands) != bool(sale.brands):
         return _is_recognisable_without_brand(product) and _is_recognisable_without_brand(sale)
     # A second brand is a board's maker in "MSI GeForce", but sets the price in "Scuf PS5 pad".
-    is_model_decisive = product.category.is_model_sufficient or product.has_specific_model
-    return (
-        _are_compatible(product.brands, sale.brands)
-        if is_model_decisive
-        else product.brands == sale.brands
-    )
+    if product.category.is_model_sufficient or product.has_specific_model:
+        return _are_compatible(product.brands, sale.brands)
+    return product.brands == sale.brands
 
 
 def _is_recognisable_without_brand(product: Product) -> bool:
@@ -64,23 +61,24 @@ def _is_recognisable_without_brand(product: Product) -> bool:
 
 
 def _is_same_type(product: Product, sale: Product) -> bool:
-    categories, sale_categories = (
-        frozenset(each.categories) - {UNKNOWN_CATEGORY} for each in (product, sale)
-    )
-    category = product.category
-    is_type_implied = product.kind is OfferKind.ITEM and (
-        category.is_model_sufficient
-        or product.has_specific_model
-        or (category.is_colour_significant and bool(product.models))
-    )
-    if (
-        not (product.brands or product.models or product.lines)
-        and len(product.distinctive_words) < MIN_FULL_NAME_WORD_COUNT
-    ):
+    has_full_name = len(product.distinctive_words) >= MIN_FULL_NAME_WORD_COUNT
+    if not (product.brands or product.models or product.lines or has_full_name):
         return product.nouns == sale.nouns
-    return _are_compatible(categories, sale_categories) and (
-        is_type_implied or _are_compatible(product.nouns, sale.nouns)
-    )
+    if not _are_compatible(_list_known_categories(product), _list_known_categories(sale)):
+        return False
+    return _is_type_implied(product) or _are_compatible(product.nouns, sale.nouns)
+
+
+def _list_known_categories(product: Product) -> frozenset[str]:
+    return frozenset(product.categories) - {UNKNOWN_CATEGORY}
+
+
+def _is_type_implied(product: Product) -> bool:
+    """Return whether the name fixes the type, which "Malm", a desk or a bed, does not."""
+    category = product.category
+    is_modelled_shoe = category.is_colour_significant and bool(product.models)
+    is_model_decisive = category.is_model_sufficient or product.has_specific_model
+    return product.kind is OfferKind.ITEM and (is_model_decisive or is_modelled_shoe)
 
 
 def _covers_words(mentions: frozenset[str], sale: Product) -> bool:

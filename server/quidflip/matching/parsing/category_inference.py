@@ -1,7 +1,7 @@
 """Infers the categories that a title can belong to, from its product line, noun or brand."""
 
-from quidflip.matching.terms import FAMILY_ROLES, OBJECT_ROLES, Role, Term, Terms, get_term
-from quidflip.matching.vocabulary_files import CATEGORIES, UNKNOWN_CATEGORY
+from quidflip.matching.lexing.terms import FAMILY_ROLES, OBJECT_ROLES, Role, Term, Terms, get_term
+from quidflip.matching.lexing.vocabulary_files import CATEGORIES, UNKNOWN_CATEGORY
 
 _NO_BRAND = Term("", Role.BRAND)
 _COMPONENT_CATEGORIES = {name for name, category in CATEGORIES.items() if category.is_component}

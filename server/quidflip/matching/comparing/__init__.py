@@ -1,0 +1,1 @@
+"""Selects a listing's comparables from parsed sales."""

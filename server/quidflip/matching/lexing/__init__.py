@@ -1,0 +1,1 @@
+"""Reads text into terms, using the vocabulary files."""

@@ -1,0 +1,1 @@
+"""Reads a title's terms into a product and the kind of offer."""
