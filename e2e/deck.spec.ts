@@ -46,6 +46,7 @@ test.describe('with three cards', () => {
       await dragAndRelease(getTopCard(page).getByRole('button', { name }), -60);
     }
 
+    // Hovering waits until the card has returned to rest.
     await getTopCard(page).hover();
     await expect(getTopTitle(page)).toHaveText(FIRST_CARD.title);
     await expect(page.getByRole('button', { name: 'Unlock' })).toBeEnabled();

@@ -128,7 +128,6 @@ export const removeDeckCard = (
     isViewed: true,
     replaceCard: () => null,
   });
-  queryClient.invalidateQueries({ queryKey: queryKeys.decks });
 };
 
 /** Returns an undone card to the deck on screen, which may have been fetched without it. */

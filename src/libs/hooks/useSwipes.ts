@@ -1,24 +1,17 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { Card, SwipeDirection } from '../../api';
-import type { Swipe } from '../../services/swipe.types';
+import type { Swipe, SwipeRecord } from '../../services/swipe.types';
 import { useServices } from './useServices';
 import { useSwipeQueueState } from './useSwipeQueueState';
 import { useUserScope } from './useUserScope';
-
-interface RecentSwipe {
-  id: string;
-  direction: SwipeDirection;
-  /** True until the server has confirmed the swipe. */
-  isQueued: boolean;
-}
 
 interface Swipes {
   saveCard: (card: Card) => Swipe;
   skipCard: (card: Card) => Swipe;
   undoSwipe: (swipeId: string) => void;
   /** Returns this device's latest swipe of the listing that was not undone. */
-  getSwipe: (listingId: string) => RecentSwipe | undefined;
+  getSwipe: (listingId: string) => SwipeRecord | undefined;
   /** Resolves to whether the server has every swipe. */
   flushSwipes: () => Promise<boolean>;
 }
@@ -27,7 +20,7 @@ interface Swipes {
 export const useSwipes = (): Swipes => {
   const { haptics } = useServices();
   const { swipeQueue } = useUserScope();
-  const { operations, records } = useSwipeQueueState();
+  const { records } = useSwipeQueueState();
 
   const swipeCard = (card: Card, direction: SwipeDirection): Swipe => {
     const swipe = {
@@ -48,18 +41,10 @@ export const useSwipes = (): Swipes => {
       swipeQueue.enqueueUndo(swipeId);
       haptics.triggerFeedback('selection');
     },
-    getSwipe: listingId => {
-      const latest = records
+    getSwipe: listingId =>
+      records
         .filter(record => record.listingId === listingId && !record.isUndone)
-        .at(-1);
-      return (
-        latest && {
-          id: latest.id,
-          direction: latest.direction,
-          isQueued: operations.some(({ swipe }) => swipe.id === latest.id),
-        }
-      );
-    },
+        .at(-1),
     flushSwipes: swipeQueue.flush,
   };
 };

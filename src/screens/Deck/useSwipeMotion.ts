@@ -18,7 +18,6 @@ import { getCommittedDirection, getExitOffset } from './swipe-gesture.utils';
 
 const MAX_TILT_DEGREES = 12;
 const ACTIVATION_DISTANCE = 8;
-const PRESS_SUPPRESSION_MS = 150;
 const EXIT_TIMING = { duration: 200, easing: Easing.out(Easing.quad) };
 const RETURN_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 // The fade replaces motion, so Reanimated must not skip it.
@@ -52,7 +51,9 @@ export const useSwipeMotion = ({
   );
   const offsetY = useSharedValue(0);
   const opacity = useSharedValue(enterDirection && isMotionReduced ? 0 : 1);
-  const dragEndTimeMs = useSharedValue(0);
+  // Above 0 from the start of a drag until just after it. It decays with frames,
+  // not a deadline, so a busy JavaScript thread cannot delay a press past it.
+  const pressSuppression = useSharedValue(0);
 
   const returnToRest = useCallback(() => {
     'worklet';
@@ -87,6 +88,10 @@ export const useSwipeMotion = ({
     testID: `swipe-gesture-${listingId}`,
     enabled: isEnabled,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      pressSuppression.set(1);
+    },
     onUpdate: ({ translationX, translationY }) => {
       'worklet';
       offsetX.set(translationX);
@@ -94,7 +99,7 @@ export const useSwipeMotion = ({
     },
     onDeactivate: ({ canceled, translationX, velocityX }) => {
       'worklet';
-      dragEndTimeMs.set(Date.now());
+      pressSuppression.set(withTiming(0, FADE_TIMING));
       const direction = canceled
         ? null
         : getCommittedDirection(translationX, velocityX, width);
@@ -125,7 +130,7 @@ export const useSwipeMotion = ({
 
   /** A control moves with the finger, so releasing a drag over it can also press it. */
   const ignoreAfterDrag = (handlePress: () => void) => () => {
-    if (Date.now() - dragEndTimeMs.get() > PRESS_SUPPRESSION_MS) {
+    if (!isExiting && pressSuppression.get() === 0) {
       handlePress();
     }
   };

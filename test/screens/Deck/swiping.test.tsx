@@ -144,6 +144,8 @@ describe('gesture', () => {
       const releaseCard = await dragCard(60);
 
       await releaseCard();
+      // A busy JavaScript thread delivers the press late.
+      jest.setSystemTime(Date.now() + 1000);
       fireEvent.press(screen.getByRole('button', { name }));
       await finishAnimations();
 
