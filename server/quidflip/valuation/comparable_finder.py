@@ -6,9 +6,9 @@ from sqlalchemy import bindparam, select
 from sqlmodel import Session, col
 
 from quidflip.marketplace.models import Sale
+from quidflip.matching.comparing.sales import ParsedSale, parse_sale
 from quidflip.matching.matcher import Matcher
 from quidflip.matching.results import Comparable, Match, NoMatch
-from quidflip.matching.sales import ParsedSale, parse_sale
 
 SALE_WINDOW_DAYS = 90
 # Bounds the time of one request. A name with more sales than this is valued from the newest.

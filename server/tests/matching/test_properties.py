@@ -1,12 +1,12 @@
 from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
-from quidflip.matching.lexer import read_terms
-from quidflip.matching.lexicon import LEXICON
+from quidflip.matching.lexing.lexer import read_terms
+from quidflip.matching.lexing.lexicon import LEXICON
+from quidflip.matching.lexing.scanner import MAX_TEXT_LENGTH
+from quidflip.matching.parsing.titles import parse_title
 from quidflip.matching.products import list_candidate_tokens
 from quidflip.matching.results import Match, NoMatch
-from quidflip.matching.scanner import MAX_TEXT_LENGTH
-from quidflip.matching.titles import parse_title
 from quidflip.matching.tokens import tokenize_title
 from tests.factories.matching import build_sales, match_title
 
