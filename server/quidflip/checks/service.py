@@ -12,10 +12,11 @@ from quidflip.checks.schemas import CheckRequest, CheckResponse
 from quidflip.entitlements.service import lock_entitlement
 from quidflip.errors import NotFoundError
 from quidflip.flips.models import SavedFlip
+from quidflip.flips.snapshots import split_evidence
 from quidflip.marketplace.sources import SoldSource
 from quidflip.matching.results import NoMatch
 from quidflip.refresh.sales import fetch_stale_sales
-from quidflip.valuation.schemas import Evidence, ValuationResponse
+from quidflip.valuation.schemas import ValuationResponse
 from quidflip.valuation.service import value_item
 
 MAX_RECENT_CHECK_COUNT = 20
@@ -95,8 +96,7 @@ def _build_check(
         check.no_card_reason = result.reason
         check.suggested_words = list(result.suggested_words)
     else:
-        check.evidence = result.model_dump(mode="json", include=set(Evidence.model_fields))
-        check.valuation = result.model_dump(mode="json") | dict.fromkeys(check.evidence)
+        check.valuation, check.evidence = split_evidence(result)
     return check
 
 

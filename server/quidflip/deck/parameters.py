@@ -3,7 +3,7 @@
 from datetime import datetime
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, Float, Text, and_, bindparam, cast, exists
+from sqlalchemy import ColumnElement, Float, and_, bindparam, exists
 from sqlalchemy.dialects.postgresql import BIT
 from sqlmodel import col
 
@@ -22,18 +22,13 @@ _UNLIMITED_BOX = BoundingBox(-90.0, 90.0, -180.0, 180.0)
 _UNLIMITED_LOSS_GBP = Decimal("-9999999999")
 
 
-def _build_signature_condition() -> ColumnElement[bool]:
-    query_signature = cast(bindparam("query_signature", type_=Text), BIT(SIGNATURE_BIT_COUNT))
-    # Equivalent to `=`, for which the planner would expect too few rows to use a sort index.
-    return col(DeckEntry.token_signature).bitwise_and(query_signature) >= query_signature
-
-
 def _build_user_row_condition(model: type[CardView | Unlock]) -> ColumnElement[bool]:
     return exists().where(
         col(model.user_id) == bindparam("user_id"), col(model.listing_id) == DeckEntry.listing_id
     )
 
 
+_query_signature = bindparam("query_signature", type_=BIT(SIGNATURE_BIT_COUNT))
 _distance_miles = build_distance_miles(bindparam("lat", type_=Float), bindparam("lng", type_=Float))
 
 IS_IN_RADIUS = _distance_miles <= bindparam("radius_miles")
@@ -44,7 +39,9 @@ IS_IN_BOUNDING_BOX = and_(
 )
 HAS_MIN_PROFIT = col(DeckEntry.profit_gbp) >= bindparam("min_profit_gbp")
 HAS_QUERY_TOKENS = col(DeckEntry.title_tokens).contains(bindparam("query_tokens"))
-HAS_QUERY_SIGNATURE = _build_signature_condition()
+HAS_QUERY_SIGNATURE = (
+    col(DeckEntry.token_signature).bitwise_and(_query_signature) == _query_signature
+)
 IS_VIEWED = _build_user_row_condition(CardView)
 IS_UNLOCKED = _build_user_row_condition(Unlock)
 

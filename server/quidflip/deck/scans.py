@@ -11,10 +11,15 @@ from sqlalchemy import func
 from sqlmodel import Session, select
 
 from quidflip.deck.indexes import IS_SAMPLED, SAMPLE_INTERVAL
-from quidflip.deck.parameters import HAS_QUERY_SIGNATURE, IS_IN_BOUNDING_BOX, Parameters
+from quidflip.deck.parameters import (
+    HAS_QUERY_SIGNATURE,
+    IS_IN_BOUNDING_BOX,
+    Parameters,
+)
 
-# The time to read one table row, in units of the time to read one index entry.
-TABLE_ROW_COST = 10
+# In units of the time to filter one index entry that is inside the bounding box.
+TABLE_ROW_COST = 8
+OUTSIDE_ENTRY_COST = 0.3
 
 
 class Scan(Enum):
@@ -31,7 +36,9 @@ class SampleCounts(NamedTuple):
 
 
 _SAMPLE_QUERY = select(
-    func.count(), func.count().filter(IS_IN_BOUNDING_BOX), func.count().filter(HAS_QUERY_SIGNATURE)
+    func.count(),
+    func.count().filter(IS_IN_BOUNDING_BOX),
+    func.count().filter(HAS_QUERY_SIGNATURE),
 ).where(IS_SAMPLED)
 
 
@@ -43,9 +50,9 @@ def choose_scan(sample: SampleCounts, limit: int) -> Scan:
     """Return the scan that is expected to find limit entries at the lowest cost."""
     # Adding 1 accounts for entries that the sample missed.
     total, in_area, with_tokens = (count + 1 for count in sample)
-    match_share = (in_area / total) * (with_tokens / total)
+    area_share, token_share = in_area / total, with_tokens / total
     cost_by_scan = {
-        Scan.SORT_ORDER: limit / match_share,
+        Scan.SORT_ORDER: limit / token_share * (1 + OUTSIDE_ENTRY_COST / area_share),
         Scan.AREA: in_area * SAMPLE_INTERVAL,
         Scan.TOKENS: with_tokens * SAMPLE_INTERVAL * TABLE_ROW_COST,
     }

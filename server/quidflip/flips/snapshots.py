@@ -10,6 +10,13 @@ from quidflip.flips.models import SavedFlip
 from quidflip.valuation.schemas import Evidence, ValuationResponse
 
 
+def split_evidence(valuation: ValuationResponse) -> tuple[dict[str, object], dict[str, object]]:
+    """Return the JSON form of valuation without its evidence, and that of the evidence."""
+    evidence = valuation.model_dump(mode="json", include=set(Evidence.model_fields))
+    figures = valuation.model_dump(mode="json", exclude=set(evidence))
+    return figures | dict.fromkeys(evidence), evidence
+
+
 def build_saved_flip(
     user: User,
     flip_id: UUID,
@@ -19,7 +26,7 @@ def build_saved_flip(
     listing: ListingResponse | None = None,
 ) -> SavedFlip:
     """valuation must be unlocked and hold its evidence: a later unlock reveals this copy."""
-    snapshot = valuation.model_dump(mode="json")
+    snapshot, evidence = split_evidence(valuation)
     return SavedFlip(
         user_id=user.id,
         id=flip_id,
@@ -27,8 +34,8 @@ def build_saved_flip(
         listing_snapshot=listing.model_dump(mode="json") if listing else None,
         title=title,
         estimated_profit_gbp=valuation.profit_gbp,
-        snapshot=snapshot | dict.fromkeys(Evidence.model_fields),
-        evidence={name: snapshot[name] for name in Evidence.model_fields},
+        snapshot=snapshot,
+        evidence=evidence,
         was_saved_while_subscribed=is_subscriber(user.entitlement, now),
         saved_at=now,
     )
