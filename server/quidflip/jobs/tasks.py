@@ -10,7 +10,6 @@ from procrastinate import JobContext
 from quidflip.accounts.models import User
 from quidflip.alerts import delivery
 from quidflip.auth.pruning import prune_auth_records
-from quidflip.jobs.queue import defer_alerts
 from quidflip.jobs.runtime import get_runtime, raise_if_aborted
 from quidflip.refresh import scheduling
 from quidflip.refresh.ingestion import ScopeRefresher
@@ -38,14 +37,8 @@ def schedule_refreshes(context: JobContext, timestamp: int) -> None:
 def refresh_scope(context: JobContext, scope_id: str, is_poll: bool) -> None:
     runtime = get_runtime(context)
     with runtime.open_session() as session:
-
-        def handle_batch_stored() -> None:
-            defer_alerts(session)
-            session.commit()
-            raise_if_aborted(context)
-
         refresher = ScopeRefresher(
-            session, runtime.adapters, runtime.refresh_settings, handle_batch_stored
+            session, runtime.adapters, runtime.refresh_settings, lambda: raise_if_aborted(context)
         )
         refresher.refresh_scope(UUID(scope_id), is_poll=is_poll)
 

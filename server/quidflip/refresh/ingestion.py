@@ -10,9 +10,11 @@ from uuid import UUID
 from sqlmodel import Session
 
 from quidflip.adapters import Adapters
+from quidflip.jobs.queue import defer_alerts
 from quidflip.marketplace.records import ListingRecord
 from quidflip.marketplace.service import upsert_listings
 from quidflip.marketplace.sources import ListingSource, SourceError
+from quidflip.matching.products import build_product_key
 from quidflip.refresh.expiry import (
     clear_missing_listings,
     get_previous_listing_ids,
@@ -26,6 +28,8 @@ from quidflip.valuation.service import value_pending_listings
 
 MAX_BATCH_SIZE = 100
 MAX_BATCH_WAIT_SECONDS = 1
+# Valuing a product with many sales is slow, and a card should not wait for its whole page.
+LISTINGS_PER_COMMIT = 10
 # A longer gap between successful refreshes was an outage, which does not count towards expiry.
 MAX_REFRESH_DELAY = timedelta(hours=1)
 
@@ -34,12 +38,12 @@ logger = logging.getLogger(__name__)
 
 @dataclass(frozen=True)
 class ScopeRefresher:
-    """Commits after each batch, so cards appear while later pages load and survive a failure."""
+    """Commits as it reads, so cards appear while later pages load and survive a failure."""
 
     session: Session
     adapters: Adapters
     settings: RefreshSettings
-    on_batch_stored: Callable[[], None]
+    raise_if_aborted: Callable[[], None]
 
     def refresh_scope(self, scope_id: UUID, *, is_poll: bool = False) -> None:
         """Read the scope's listings. A poll stops at the first batch that holds nothing new."""
@@ -70,24 +74,35 @@ class ScopeRefresher:
         listing_ids: set[str] = set()
         for batch in _split_into_batches(source.search(*search_arguments)):
             batch_ids = {record.id for record in batch}
-            self._store_batch(batch)
+            self._store_batch(batch, previous_ids)
             if is_poll and batch_ids <= previous_ids:
                 return None
             listing_ids |= batch_ids
         return listing_ids
 
-    def _store_batch(self, batch: list[ListingRecord]) -> None:
+    def _store_batch(self, batch: list[ListingRecord], previous_ids: set[str]) -> None:
         # Sales come first: a listing stored without them could be valued on a partial set.
         titles = [record.title for record in batch if not record.removed]
         fetch_stale_sales(self.session, self.adapters.sold_source, titles, self.adapters.clock())
         self.session.commit()
 
-        listing_ids = [record.id for record in batch]
+        # New listings come first, and those of one product are adjacent to share their sales.
+        records = sorted(
+            batch, key=lambda record: (record.id in previous_ids, build_product_key(record.title))
+        )
+        for start_index in range(0, len(records), LISTINGS_PER_COMMIT):
+            self._store_listings(records[start_index : start_index + LISTINGS_PER_COMMIT])
+
+    def _store_listings(self, records: list[ListingRecord]) -> None:
+        listing_ids = [record.id for record in records]
         clear_missing_listings(self.session, listing_ids)
-        upsert_listings(self.session, batch, self.adapters.clock())
-        value_pending_listings(self.session, self.adapters.clock(), listing_ids)
+        upsert_listings(self.session, records, self.adapters.clock())
+        valued_count = value_pending_listings(self.session, self.adapters.clock(), listing_ids)
         self.session.commit()
-        self.on_batch_stored()
+        if valued_count:
+            defer_alerts(self.session)
+            self.session.commit()
+        self.raise_if_aborted()
 
     def _record_success(self, scope_id: UUID, listing_ids: set[str] | None) -> None:
         now = self.adapters.clock()

@@ -26,8 +26,8 @@ from quidflip.searches.summary_queries import (
     SearchFigures,
     Viewer,
     list_changed_listing_ids,
-    summarize_candidates,
-    summarize_deck,
+    scan_deck,
+    summarize_listings,
 )
 
 # With more changes than this, scanning the deck is cheaper than checking each one.
@@ -77,22 +77,25 @@ def _update_summaries(
         if summary and summary.criteria_digest == _calculate_criteria_digest(viewer, search)
     }
     figures_by_search_id = _check_summaries(session, viewer, list(summaries.values()))
-    changed_rows = []
-    for search, _ in rows:
-        if search.id not in figures_by_search_id:
-            figures_by_search_id[search.id] = summarize_deck(session, viewer, search)
-        elif viewer.now - summaries[search.id].checked_at < MAX_COMMIT_DELAY:
-            continue
-        changed_rows.append(
-            {
-                "search_id": search.id,
-                "criteria_digest": _calculate_criteria_digest(viewer, search),
-                "checked_at": viewer.now,
-                **figures_by_search_id[search.id]._asdict(),
-            }
-        )
-    _store_summaries(session, viewer.user_id, changed_rows)
+    if unresolved := [search for search, _ in rows if search.id not in figures_by_search_id]:
+        figures_by_search_id |= _scan_searches(session, viewer, unresolved)
+    summary_rows = [
+        _build_summary_row(viewer, search, figures_by_search_id[search.id])
+        for search, _ in rows
+        if search in unresolved or viewer.now - summaries[search.id].checked_at >= MAX_COMMIT_DELAY
+    ]
+    _store_summaries(session, viewer.user_id, summary_rows)
     return figures_by_search_id
+
+
+def _scan_searches(
+    session: Session, viewer: Viewer, searches: Sequence[SavedSearch]
+) -> dict[UUID, SearchFigures]:
+    listing_ids = {
+        listing_id for search in searches for listing_id in scan_deck(session, viewer, search)
+    }
+    figures_by_search_id = summarize_listings(session, viewer, listing_ids)
+    return {search.id: figures_by_search_id.get(search.id, NO_FIGURES) for search in searches}
 
 
 def _check_summaries(
@@ -107,7 +110,7 @@ def _check_summaries(
         return {}
     for summary in summaries:
         listing_ids.update(filter(None, [summary.best_listing_id, *summary.new_listing_ids]))
-    figures_by_search_id = summarize_candidates(session, viewer, listing_ids)
+    figures_by_search_id = summarize_listings(session, viewer, listing_ids)
     return {
         summary.search_id: figures
         for summary in summaries
@@ -135,6 +138,17 @@ def _calculate_criteria_digest(viewer: Viewer, search: SavedSearch) -> UUID:
     return calculate_digest(filters, viewer.position, viewer.undo_count)
 
 
+def _build_summary_row(viewer: Viewer, search: SavedSearch, figures: SearchFigures) -> RowValues:
+    return {
+        "search_id": search.id,
+        "criteria_digest": _calculate_criteria_digest(viewer, search),
+        "best_listing_id": figures.best_listing_id,
+        "best_profit_gbp": figures.best_profit_gbp,
+        "new_listing_ids": figures.new_listing_ids,
+        "checked_at": viewer.now,
+    }
+
+
 def _store_summaries(session: Session, user_id: UUID, rows: Sequence[RowValues]) -> None:
     if not rows:
         return
@@ -156,6 +170,6 @@ def _build_response(search: SavedSearch, figures: SearchFigures) -> SearchRespon
         min_profit_gbp=search.min_profit_gbp,
         sort=search.sort,
         alerts_enabled=search.alerts_enabled_at is not None,
-        new_flip_count=len(figures.new_listing_ids),
+        new_flip_count=figures.new_flip_count,
         best_profit_gbp=figures.best_profit_gbp,
     )

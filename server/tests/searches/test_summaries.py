@@ -67,6 +67,13 @@ def test_card_outside_the_filters_is_not_counted(client, session, clock, fields)
     assert get_figures(client) == (0, 69.1)
 
 
+def test_card_and_its_repost_count_once(client, session, clock):
+    create_card(session, seller_display="Seller", now=clock())
+    create_card(session, seller_display="Seller", now=clock())
+
+    assert get_figures(client) == (1, 69.1)
+
+
 def test_running_the_search_resets_the_count(client, session, clock, search):
     create_card(session, now=clock())
     assert get_figures(client) == (1, 69.1)
@@ -160,7 +167,7 @@ def test_rebuilt_query_tokens_restore_the_figures(client, session, search):
 
 
 def test_new_card_needs_no_deck_scan(client, session, clock, monkeypatch):
-    monkeypatch.delattr(summaries, "summarize_deck")
+    monkeypatch.delattr(summaries, "scan_deck")
 
     create_card(session, now=clock())
 
