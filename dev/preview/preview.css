@@ -29,3 +29,8 @@ body {
   display: flex;
   height: 100%;
 }
+
+/* react-native-web ignores thumbColor on an enabled Switch. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -46,6 +46,8 @@ const appWorkletsPlugin = createWorkletsPlugin({
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  // One dependency cache per mode, so tests can run beside `npm run dev`.
+  cacheDir: `../../node_modules/.vite/${mode}`,
   clearScreen: false,
   plugins: [
     appWorkletsPlugin,
