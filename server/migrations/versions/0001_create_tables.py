@@ -377,11 +377,13 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("listing_id", sa.String(), nullable=False),
         sa.Column("repost_key", sa.Uuid(), nullable=False),
+        sa.Column("deck_entry_id", sa.BigInteger(), nullable=True),
         sa.Column("direction", sa.Enum("RIGHT", "LEFT", name="swipedirection"), nullable=False),
         sa.Column("swiped_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["app_user.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
+    op.create_index("ix_swipe_deck_entry_id", "swipe", ["user_id", "deck_entry_id"], unique=False)
     op.create_index("ix_swipe_listing_id", "swipe", ["listing_id", "user_id"], unique=False)
     op.create_index("ix_swipe_repost_key", "swipe", ["repost_key", "user_id"], unique=False)
     op.create_table(
