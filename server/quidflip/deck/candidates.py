@@ -1,4 +1,4 @@
-"""Ranks deck entries from their indexes. A candidate may be swiped, expired or a false match."""
+"""Ranks deck entries from their indexes. A candidate may be a repost, expired or a false match."""
 
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, nullcontext
@@ -27,6 +27,7 @@ from quidflip.deck.parameters import (
     HAS_MIN_PROFIT,
     HAS_QUERY_SIGNATURE,
     HAS_QUERY_TOKENS,
+    IS_ENTRY_SWIPED,
     IS_FAR_AWAY,
     IS_IN_BOUNDING_BOX,
     IS_IN_RADIUS,
@@ -124,7 +125,7 @@ def _build_statement(
     sort_value = sort_column if scan is Scan.SORT_ORDER else sort_column + 0
     statement = (
         select(sort_value, col(DeckEntry.id))
-        .where(_INDEX_CONDITION_BY_SCAN[scan], HAS_MIN_PROFIT)
+        .where(_INDEX_CONDITION_BY_SCAN[scan], HAS_MIN_PROFIT, IS_ENTRY_SWIPED.is_(False))
         .order_by(sort_value.desc(), col(DeckEntry.id).desc())
         .limit(bindparam("limit"))
     )

@@ -10,7 +10,7 @@ from sqlmodel import col
 from quidflip.deck.conditions import build_distance_miles
 from quidflip.deck.filters import DeckFilters
 from quidflip.deck.signature import SIGNATURE_BIT_COUNT, calculate_token_signature
-from quidflip.flips.models import CardView, Unlock
+from quidflip.flips.models import CardView, Swipe, Unlock
 from quidflip.geography.distance import BoundingBox, calculate_bounding_box
 from quidflip.matching.tokens import tokenize_query
 from quidflip.valuation.issues import FAR_AWAY_MILES
@@ -41,6 +41,9 @@ HAS_MIN_PROFIT = col(DeckEntry.profit_gbp) >= bindparam("min_profit_gbp")
 HAS_QUERY_TOKENS = col(DeckEntry.title_tokens).contains(bindparam("query_tokens"))
 HAS_QUERY_SIGNATURE = (
     col(DeckEntry.token_signature).bitwise_and(_query_signature) == _query_signature
+)
+IS_ENTRY_SWIPED = exists().where(
+    col(Swipe.user_id) == bindparam("user_id"), col(Swipe.deck_entry_id) == DeckEntry.id
 )
 IS_VIEWED = _build_user_row_condition(CardView)
 IS_UNLOCKED = _build_user_row_condition(Unlock)

@@ -27,7 +27,7 @@ from quidflip.deck.schemas import ListingResponse
 from quidflip.marketplace.models import Listing
 from quidflip.valuation.models import DeckEntry, Valuation, ValuationBase
 
-FIRST_BATCH_SIZE = 128
+FIRST_BATCH_SIZE = 32
 BATCH_GROWTH_FACTOR = 4
 
 

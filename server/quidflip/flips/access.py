@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists
-from sqlmodel import Session, col
+from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
 from quidflip.entitlements.allowance import consume_free_view, get_remaining_count
@@ -14,11 +14,13 @@ from quidflip.entitlements.service import is_subscriber
 from quidflip.errors import NotFoundError
 from quidflip.flips.models import CardView, SavedFlip, Unlock
 from quidflip.marketplace.models import Listing
+from quidflip.valuation.models import DeckEntry
 
 
 @dataclass(slots=True)
 class ListingAccess:
     listing: Listing
+    deck_entry_id: int | None
     is_viewed: bool
     is_unlocked: bool
     saved_flip_id: UUID | None
@@ -26,8 +28,9 @@ class ListingAccess:
 
 
 _ACCESS_QUERY = (
-    Select[Listing, bool, bool, UUID | None, bool](
+    Select[Listing, int | None, bool, bool, UUID | None, bool](
         Listing,
+        select(DeckEntry.id).where(DeckEntry.listing_id == Listing.id).scalar_subquery(),
         exists().where(
             col(CardView.user_id) == bindparam("user_id"), col(CardView.listing_id) == Listing.id
         ),

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import BigInteger, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Column, Field, SQLModel
 
@@ -27,12 +27,15 @@ class Swipe(SQLModel, table=True):
     __table_args__ = (
         Index("ix_swipe_listing_id", "listing_id", "user_id"),
         Index("ix_swipe_repost_key", "repost_key", "user_id"),
+        Index("ix_swipe_deck_entry_id", "user_id", "deck_entry_id"),
     )
 
     user_id: UUID = Field(primary_key=True, foreign_key="app_user.id", ondelete="CASCADE")
     id: UUID = Field(primary_key=True)
     listing_id: str
     repost_key: UUID
+    # The listing's entry at the time, by which an index scan skips it without reading a table.
+    deck_entry_id: int | None = Field(default=None, sa_type=BigInteger)
     direction: SwipeDirection
     swiped_at: datetime
 

@@ -47,6 +47,7 @@ def record_swipe(
                 id=request.id,
                 listing_id=request.listing_id,
                 repost_key=access.listing.repost_key,
+                deck_entry_id=access.deck_entry_id,
                 direction=request.direction,
                 swiped_at=now,
             )
