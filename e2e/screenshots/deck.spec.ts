@@ -29,12 +29,17 @@ const CONSOLE = {
   photoUrl: `${API_URL}/samples/pictures/video-game.jpg`,
 };
 
-const captureWhenVisible = async (page: Page, text: string | RegExp, name: string) => {
+const captureWhenVisible = async (
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) => {
   await expect(page.getByText(text).first()).toBeVisible();
   await captureScreen(page, name);
 };
 
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const clickButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
 
 /** Changes the fields of the real deck response. */
 const patchDeck = (page: Page, patch: object) =>
@@ -75,7 +80,11 @@ test('free deck', async ({ page, context, server, openAppAs }) => {
   await captureWhenVisible(page, /^No more flips here/, 'deck-exhausted');
 });
 
-test('card with every issue, a long title and large amounts', async ({ page, server, openAppAs }) => {
+test('card with every issue, a long title and large amounts', async ({
+  page,
+  server,
+  openAppAs,
+}) => {
   await server.createCards({
     title:
       'Rolex Submariner 126610LN in excellent condition, hardly worn, great gift, collection only please, cash on collection',
@@ -91,12 +100,23 @@ test('card with every issue, a long title and large amounts', async ({ page, ser
   await captureScreen(page, 'deck-extreme-card');
 });
 
-test('running search with a loss', async ({ page, request, server, openAppAs }) => {
+test('running search with a loss', async ({
+  page,
+  request,
+  server,
+  openAppAs,
+}) => {
   await server.createCards({ ...CONSOLE, askingGBP: 210 });
   const { token } = await openAppAs(SUBSCRIBER);
   await request.post('/api/searches', {
     headers: { Authorization: `Bearer ${token}` },
-    data: { query: 'switch oled', radiusMiles: null, minProfitGBP: 0, sort: 'score', alertsEnabled: false },
+    data: {
+      query: 'switch oled',
+      radiusMiles: null,
+      minProfitGBP: 0,
+      sort: 'score',
+      alertsEnabled: false,
+    },
     failOnStatusCode: true,
   });
   await page.getByRole('tab', { name: 'Searches' }).click();
@@ -114,13 +134,17 @@ test('loading and timeout', async ({ page, server, openAppAs }) => {
   await server.createCards(CAMERA, HEADPHONES, CONSOLE);
   await page.route(DECK_URL, () => {});
   await openAppAs(SUBSCRIBER);
-  await expect(page.getByRole('progressbar', { name: 'Loading flips' })).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading flips' }),
+  ).toBeVisible();
   await captureScreen(page, 'deck-loading');
   await captureWhenVisible(page, "Your flips didn't load", 'deck-error');
 
   await page.unrouteAll();
   await clickButton(page, 'Retry');
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Canon'));
+  await page.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('Canon'),
+  );
   await page.route(DECK_URL, () => {});
   await page.reload();
   await captureWhenVisible(page, /^Slow connection/, 'deck-timeout');
