@@ -56,7 +56,7 @@ def update_rows(session: Session, model: type[SQLModel], rows: Sequence[RowValue
 
 def is_any_of(field: object, values: Collection[object]) -> ColumnElement[bool]:
     """Return `field IN values` with one array parameter, which has no limit on its length."""
-    field_column = col(field).expression
+    field_column: ColumnElement[object] = col(field).label(None)
     return field_column == any_(literal(list(values), ARRAY(field_column.type)))
 
 

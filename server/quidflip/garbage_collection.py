@@ -1,8 +1,10 @@
 import gc
 
-ALLOCATIONS_PER_COLLECTION = 50_000
+# A much higher value lets the statements of finished batches accumulate in memory.
+ALLOCATIONS_PER_COLLECTION = 10_000
 
 
 def tune_garbage_collector() -> None:
-    """Collect less often than the default, which keeps rescanning the cache of parsed titles."""
+    """Stop the collector from repeatedly scanning imported modules and cached titles."""
+    gc.freeze()
     gc.set_threshold(ALLOCATIONS_PER_COLLECTION)

@@ -1,5 +1,6 @@
 """Loads a CSV file in batches. A bad row is reported, and the other rows load."""
 
+import gc
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
@@ -27,7 +28,7 @@ from quidflip.marketplace.importing.rows import (
 from quidflip.marketplace.records import InvalidRecordError, RecordT
 from quidflip.marketplace.service import mark_listings_outdated, upsert_listings, upsert_sales
 
-BATCH_SIZE = 2_000
+BATCH_SIZE = 1_000
 
 
 class ImportReporter(Protocol):
@@ -116,6 +117,8 @@ def _parse_batches(
             except InvalidRecordError as error:
                 reporter.report_error(f"row {row.number}: {error}")
         yield records
+        # The executed statement is in a reference cycle that holds a copy of the batch.
+        gc.collect(generation=1)
         summary.imported_count += len(records)
         summary.rejected_count += len(batch) - len(records)
         reporter.report_progress(summary.imported_count + summary.rejected_count, row_count)
