@@ -131,7 +131,7 @@ def _load_rows(
         DeckRow(
             key_by_entry_id[entry_id],
             repost_key,
-            ListingResponse.model_validate(listing),
+            ListingResponse.model_validate(listing, by_alias=False, by_name=True),
             valuation,
             is_viewed,
             is_unlocked,
