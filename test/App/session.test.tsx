@@ -185,6 +185,20 @@ describe('sign-out', () => {
   });
 });
 
+test('account deletion removes the cache and the queue', async () => {
+  const { services } = await renderApp({ account: buildSubscriber() });
+  mockApi.onPost('/swipes').networkError();
+  mockApi.onDelete('/account').reply(204);
+  await pressButtonAndWait('Save');
+
+  await pressButtonAndWait('Settings');
+  await pressButtonAndWait('Delete account');
+  await pressButtonAndWait('Delete everything');
+  await advanceTime(5000);
+
+  expect(services.storage.items.size).toBe(0);
+});
+
 describe('keychain failure', () => {
   const keychainError = new Error('keychain unavailable');
 
