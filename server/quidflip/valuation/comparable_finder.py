@@ -12,7 +12,7 @@ from quidflip.matching.results import Comparable, Match, NoMatch
 
 SALE_WINDOW_DAYS = 90
 # Bounds the time of one request. A name with more sales than this is valued from the newest.
-MAX_CANDIDATE_COUNT = 10_000
+MAX_CANDIDATE_COUNT = 3_000
 
 _SELECT_CANDIDATES = (
     select(

@@ -37,6 +37,7 @@ def test_title_matches_sales_with_the_same_title(title):
         ("air pods pro 2", "Apple AirPods Pro (2nd Generation)"),
         ("Bose QC35 II", "Bose QuietComfort 35 Series 2"),
         ("GTA V PS4", "Grand Theft Auto 5 (PlayStation 4)"),
+        ("Olympus Mju II", "Olympus mju 2 35mm camera"),
         ("Kärcher K4", "Karcher K4 pressure washer"),
     ],
 )
@@ -69,6 +70,7 @@ def test_sales_talk_is_ignored():
         ("PS5 + 2 controllers and 3 games", "PS5 console"),
         ("PS4 Pro 1TB, controller, headset", "PlayStation 4 Pro 1TB"),
         ("Pixel 7 128GB unlocked new battery", "Google Pixel 7 128GB"),
+        ("Surface Pro 8 256GB SSD", "Microsoft Surface Pro 8 256GB"),
         ("Seiko SKX009 blue dial rubber strap", "Seiko SKX009 watch"),
         ("Canon 250D 18-55mm lens kit", "Canon EOS 250D camera with 18-55mm lens"),
     ],

@@ -24,7 +24,7 @@ _WORD_PATTERN = re.compile(
 )
 _DELETED_CHARACTER_PATTERN = re.compile(r"(?<=\d)['\u2019]s\b|['`\u2018\u2019\u0300-\u036f]")
 _INCH_MARK_PATTERN = re.compile("''|\u201d|\u2033")
-_NUMBERED_WORD_PATTERN = re.compile(r"[a-z][aeiou][a-z]\d\d?s?")
+_NUMBERED_WORD_PATTERN = re.compile(r"[a-z](?:[aeiou][a-z]|[a-z][aeiou])\d\d?s?")
 _PIECE_PATTERN = re.compile(r"\d+|\D+")
 
 

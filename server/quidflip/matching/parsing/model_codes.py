@@ -77,9 +77,9 @@ def _is_line_model(terms: Terms, index: int) -> bool:
 
 def _is_model(terms: Terms, index: int) -> bool:
     term = terms[index]
-    if term.role is not Role.NUMBER:
-        return term.role is Role.CODE and get_term(terms, index - 1).role is not Role.GENERATION
     previous_role = _get_previous_role(terms, index, frozenset({Role.STOP}))
+    if term.role is not Role.NUMBER:
+        return term.role is Role.CODE or previous_role in FAMILY_ROLES | {Role.WORD}
     if term.text.isdigit() and len(term.text) > 2:
         return previous_role is not Role.FILLER or index == 1  # Else it is a stock number.
     # Before a full code, a number of two digits is a size: "Dell Professional 24 P2414H".
