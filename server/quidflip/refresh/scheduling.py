@@ -1,4 +1,4 @@
-"""Decides which scopes are refreshed, and when. Callers commit."""
+"""Decides which scopes are refreshed, and when."""
 
 from datetime import datetime, timedelta
 
@@ -25,10 +25,14 @@ RETRY_DELAYS_SECONDS = (10, 30, 60, 120, 300)
 
 
 def schedule_refreshes(session: Session, settings: RefreshSettings, now: datetime) -> None:
-    """Defer the due refreshes of subscribers' searches and of recently visited areas."""
+    """Defer the due refreshes of subscribers' searches and of recently visited areas.
+
+    Commits after each scope, because deck requests and running refreshes wait for its row lock.
+    """
     search_keys, alert_keys = _load_search_scope_keys(session, now)
     _delete_unused_scopes(session, search_keys, now)
     scopes = [*register_scopes(session, search_keys, now), *_load_active_areas(session, now)]
+    session.commit()
     if is_source_paused(session, SourceName.LISTINGS, now):
         return
 
@@ -47,6 +51,7 @@ def schedule_refreshes(session: Session, settings: RefreshSettings, now: datetim
             defer_refresh(session, scope.id, Queue.URGENT_REFRESH, is_poll=is_poll)
         else:
             defer_refresh(session, scope.id, Queue.ROUTINE_REFRESH)
+        session.commit()
 
 
 def _get_interval(scope: RefreshScope, has_alerts: bool, settings: RefreshSettings) -> timedelta:
