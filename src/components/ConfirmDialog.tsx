@@ -70,23 +70,24 @@ export const ConfirmDialog = ({
           <AppText variant="subhead" color="textSecondary" align="center">
             {message}
           </AppText>
+          {/* The actions scroll too, so large text cannot hide a warning behind them. */}
+          <View style={styles.actions}>
+            <ErrorText message={error} align="center" style={styles.error} />
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'destructive' : 'primary'}
+              loading={loading}
+              onPress={() => onConfirm()}
+            />
+            <Button
+              label={cancelLabel}
+              variant="text"
+              size="small"
+              disabled={loading}
+              onPress={handleCancel}
+            />
+          </View>
         </ScrollView>
-        <View style={styles.actions}>
-          <ErrorText message={error} align="center" style={styles.error} />
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'destructive' : 'primary'}
-            loading={loading}
-            onPress={() => onConfirm()}
-          />
-          <Button
-            label={cancelLabel}
-            variant="text"
-            size="small"
-            disabled={loading}
-            onPress={handleCancel}
-          />
-        </View>
       </View>
     </ModalOverlay>
   );
@@ -104,11 +105,12 @@ const styles = StyleSheet.create({
     maxWidth: 340,
     borderRadius: radii.card,
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxl },
-  actions: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xl,
+  content: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.xxl,
     paddingBottom: spacing.md,
   },
+  actions: { gap: spacing.xs, marginTop: spacing.sm },
   error: { marginBottom: spacing.sm },
 });

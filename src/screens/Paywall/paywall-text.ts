@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 
-import { getErrorMessage } from '../../libs/utils/error.utils';
+import { getErrorMessage, getErrorStatus } from '../../libs/utils/error.utils';
 import { formatMoney } from '../../libs/utils/money.utils';
 import type { Product } from '../../services/billing.types';
 import { isReceiptRefusal } from '../../services/purchase.service';
@@ -64,3 +64,9 @@ export const getRestoreErrorMessage = (error: unknown): string =>
   isAxiosError(error)
     ? getErrorMessage(error, REFUSAL_MESSAGES_BY_CODE)
     : "We couldn't reach the store.";
+
+// Without a response, the server may already have spent the credit.
+export const getUnlockErrorMessage = (error: unknown): string =>
+  getErrorStatus(error) === null
+    ? "We couldn't confirm that unlock. You keep your credit unless it worked."
+    : "That flip didn't unlock. Your credit is safe.";

@@ -11,6 +11,7 @@ import {
   purchaseProduct,
   restorePurchases,
 } from '../../services/purchase.service';
+import { getUnlockErrorMessage } from './paywall-text';
 
 export type PaywallAction = ProductId | 'restore';
 
@@ -46,8 +47,8 @@ export const usePaywallAction = ({
 
   // The purchase has succeeded by now, so a failure here must not offer Retry.
   const unlockFlip = (): Promise<unknown> =>
-    spendCredit(listingId).catch(() =>
-      showToast('error', "That flip didn't unlock. Your credit is safe."),
+    spendCredit(listingId).catch(error =>
+      showToast('error', getUnlockErrorMessage(error)),
     );
 
   const buyProduct = async (productId: ProductId): Promise<boolean> => {

@@ -59,7 +59,7 @@ export const PlanPanel = ({
   const remainingCount = Math.max(dailyFreeLimit - dailyFreeViewed, 0);
   return (
     <Panel background="hero" style={styles.panel}>
-      <View>
+      <View style={styles.heading}>
         <View style={styles.row}>
           <AppText role="heading" variant="heading" color="onHero">
             {isSubscriber ? 'Quidflip Plus' : 'Free plan'}
@@ -100,6 +100,7 @@ export const PlanPanel = ({
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.lg },
+  heading: { gap: spacing.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -127,6 +127,15 @@ describe('a single flip', () => {
     expect(services.billing.purchase).not.toHaveBeenCalled();
   });
 
+  test('reports an unconfirmed unlock when no response arrives', async () => {
+    mockApi.onPost('/unlocks').timeout();
+    await renderPaywall({ params });
+
+    await pressButton('Unlock one flip for £0.99');
+
+    expect(screen.getByText(/couldn't confirm that unlock/)).toBeOnTheScreen();
+  });
+
   test('keeps the credit when the listing has been removed', async () => {
     mockApi
       .onPost('/unlocks')
