@@ -8,13 +8,17 @@ import { test } from '../support/fixtures';
 import { openTopCard } from '../support/flips';
 
 const scrollToText = (page: Page, text: string | RegExp) =>
-  getVisibleText(page, text).evaluate(element => element.scrollIntoView({ block: 'center' }));
+  getVisibleText(page, text).evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
 
 test('evidence', async ({ page, server, openAppAs }) => {
   await server.enableSamples();
   await page.route(/\/api\/deck/, async route => {
     const deck: DeckResponse = await (await route.fetch()).json();
-    const cards = deck.cards.filter(({ listing }) => listing.title.startsWith('Canon EOS'));
+    const cards = deck.cards.filter(({ listing }) =>
+      listing.title.startsWith('Canon EOS'),
+    );
     await route.fulfill({ json: { ...deck, cards } });
   });
   await openAppAs({ subscriptionDays: 30 });
@@ -28,12 +32,17 @@ test('evidence', async ({ page, server, openAppAs }) => {
 
   await scrollToText(page, 'Where it is');
   await captureScreen(page, 'detail-seller');
-await page.unrouteAll({ behavior: 'wait' });
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
-test('long title, five issues and a five-digit price', async ({ page, server, openAppAs }) => {
+test('long title, five issues and a five-digit price', async ({
+  page,
+  server,
+  openAppAs,
+}) => {
   await server.createCards({
-    title: 'iPhone 12 128GB in lovely condition, always kept safe and well looked after, cash on collection only please, thank you',
+    title:
+      'iPhone 12 128GB in lovely condition, always kept safe and well looked after, cash on collection only please, thank you',
     soldMedianGBP: 24_500.5,
     askingGBP: 10_250,
     saleCount: 3,
@@ -79,7 +88,9 @@ for (const [code, status, buttonName] of [
 ] as const) {
   test(code, async ({ page, server, openAppAs }) => {
     await server.createCards({});
-    await page.route('**/api/flips/*', route => route.fulfill({ status, json: { code } }));
+    await page.route('**/api/flips/*', route =>
+      route.fulfill({ status, json: { code } }),
+    );
     await openAppAs();
     await getButton(page, /Flip score \d/).click();
     await getButton(page, buttonName).waitFor();

@@ -1,4 +1,9 @@
-import { fillField, getButton, getVisibleText, openTab } from '../support/account-actions';
+import {
+  fillField,
+  getButton,
+  getVisibleText,
+  openTab,
+} from '../support/account-actions';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { submitCheck } from '../support/flips';

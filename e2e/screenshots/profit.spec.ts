@@ -18,11 +18,23 @@ test('summary', async ({ page, context, server, openAppAs }) => {
   const { token } = await openAppAs({ subscriptionDays: 30 });
   for (const [ageMonths, soldGBP] of SALE_PRICES_GBP.entries()) {
     const [listingId] = await server.createCards({});
-    const soldOn = formatISO(subMonths(new Date(), ageMonths), { representation: 'date' });
-    await saveFlip(page, token, listingId, { status: 'sold', paidGBP: 95, feesGBP: 26, postageGBP: 4.5, soldGBP, soldOn });
+    const soldOn = formatISO(subMonths(new Date(), ageMonths), {
+      representation: 'date',
+    });
+    await saveFlip(page, token, listingId, {
+      status: 'sold',
+      paidGBP: 95,
+      feesGBP: 26,
+      postageGBP: 4.5,
+      soldGBP,
+      soldOn,
+    });
   }
   const [unsoldListingId] = await server.createCards({});
-  await saveFlip(page, token, unsoldListingId, { status: 'bought', paidGBP: 90 });
+  await saveFlip(page, token, unsoldListingId, {
+    status: 'bought',
+    paidGBP: 90,
+  });
   await openTab(page, 'Saved');
   await getButton(page, 'Status: Bought').waitFor();
   await captureScreen(page, 'profit-banner');

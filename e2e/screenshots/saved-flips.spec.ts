@@ -1,9 +1,24 @@
-import { fillField, getButton, getVisibleText, openTab } from '../support/account-actions';
+import {
+  fillField,
+  getButton,
+  getVisibleText,
+  openTab,
+} from '../support/account-actions';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { dragRowLeft, getPictureUrl, saveFlip, selectStatus } from '../support/flips';
+import {
+  dragRowLeft,
+  getPictureUrl,
+  saveFlip,
+  selectStatus,
+} from '../support/flips';
 
-const buildCardOptions = (title: string, picture: string, soldMedianGBP: number, askingGBP: number) => ({
+const buildCardOptions = (
+  title: string,
+  picture: string,
+  soldMedianGBP: number,
+  askingGBP: number,
+) => ({
   title,
   photoUrl: getPictureUrl(picture),
   soldMedianGBP,
@@ -12,16 +27,23 @@ const buildCardOptions = (title: string, picture: string, soldMedianGBP: number,
 
 test.describe('with saved flips', () => {
   test.beforeEach(async ({ page, server, openAppAs }) => {
-    const [laptop, headphones, phone, gamesConsole, camera] = await server.createCards(
-      buildCardOptions('MacBook Air M1 256GB', 'laptop', 420, 280),
-      buildCardOptions('Sony WH-1000XM5 headphones', 'headphone', 165, 85),
-      { description: 'Cracked screen.' },
-      buildCardOptions('PS5 disc console', 'video-game', 335, 220),
-      buildCardOptions('Canon EOS 250D + 18-55mm lens', 'camera', 345, 190),
-    );
+    const [laptop, headphones, phone, gamesConsole, camera] =
+      await server.createCards(
+        buildCardOptions('MacBook Air M1 256GB', 'laptop', 420, 280),
+        buildCardOptions('Sony WH-1000XM5 headphones', 'headphone', 165, 85),
+        { description: 'Cracked screen.' },
+        buildCardOptions('PS5 disc console', 'video-game', 335, 220),
+        buildCardOptions('Canon EOS 250D + 18-55mm lens', 'camera', 345, 190),
+      );
     const { token } = await openAppAs({ subscriptionDays: 30 });
     await saveFlip(page, token, laptop);
-    await saveFlip(page, token, headphones, { status: 'sold', paidGBP: 75, soldGBP: 172, feesGBP: 22.32, postageGBP: 4.5 });
+    await saveFlip(page, token, headphones, {
+      status: 'sold',
+      paidGBP: 75,
+      soldGBP: 172,
+      feesGBP: 22.32,
+      postageGBP: 4.5,
+    });
     await saveFlip(page, token, phone, { status: 'bought', paidGBP: 90 });
     await saveFlip(page, token, gamesConsole);
     await saveFlip(page, token, camera, { status: 'contacted' });

@@ -25,7 +25,10 @@ export const SplitRow = ({
   const { width, fontScale } = useWindowDimensions();
   const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
   return (
-    <View style={[isSideBySide && styles.row, style]} {...viewProps}>
+    <View
+      style={[isSideBySide ? styles.row : styles.column, style]}
+      {...viewProps}
+    >
       <View style={isSideBySide && styles.leading}>{children}</View>
       <View style={isSideBySide && styles.trailing}>{trailing}</View>
     </View>
@@ -34,6 +37,7 @@ export const SplitRow = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { alignItems: 'flex-start' },
   leading: { flex: 1 },
   trailing: { alignItems: 'flex-end' },
 });

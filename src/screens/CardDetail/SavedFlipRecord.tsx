@@ -5,10 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { AmountRow, TotalRow } from '../../components/flip/AmountRow';
 import { ProfitText } from '../../components/flip/ProfitText';
+import { SplitRow } from '../../components/flip/SplitRow';
 import { StatusChip } from '../../components/flip/StatusChip';
 import { Panel } from '../../components/Panel';
 import { spacing } from '../../libs/theme';
 import { formatShortDate } from '../../libs/utils/date.utils';
+import { formatProfitCondition } from '../../libs/utils/issue.utils';
+import { calculateProfitAtPrice } from '../../libs/utils/offer.utils';
 import {
   formatLatestStep,
   formatSavedDay,
@@ -21,21 +24,35 @@ interface SavedFlipRecordProps {
 /** The status and amounts that the user has recorded, above the snapshot. */
 export const SavedFlipRecord = ({ savedFlip }: SavedFlipRecordProps) => (
   <Panel style={styles.panel}>
-    <View style={styles.statusRow}>
-      <View accessible style={styles.summary}>
-        <AppText variant="subheadStrong">
-          {formatLatestStep(savedFlip) ?? formatSavedDay(savedFlip)}
+    <SplitRow trailing={<StatusChip savedFlip={savedFlip} />}>
+      <AppText variant="subheadStrong">
+        {formatLatestStep(savedFlip) ?? formatSavedDay(savedFlip)}
+      </AppText>
+      {savedFlip.actualProfitGBP === null && (
+        <AppText variant="footnote" color="textSecondary">
+          Figures from {formatShortDate(savedFlip.savedAt)}
         </AppText>
-        {savedFlip.actualProfitGBP === null && (
-          <AppText variant="footnote" color="textSecondary">
-            Figures as saved on {formatShortDate(savedFlip.savedAt)}
-          </AppText>
-        )}
+      )}
+    </SplitRow>
+    {savedFlip.status === 'bought' && savedFlip.paidGBP !== null && (
+      <View style={styles.amounts}>
+        <Divider />
+        <TotalRow
+          label={`Profit at this price${formatProfitCondition(
+            savedFlip.snapshot.issues,
+          )}`}
+        >
+          <ProfitText
+            profitGBP={calculateProfitAtPrice(
+              savedFlip.snapshot,
+              savedFlip.paidGBP,
+            )}
+          />
+        </TotalRow>
       </View>
-      <StatusChip savedFlip={savedFlip} />
-    </View>
+    )}
     {savedFlip.actualProfitGBP !== null && (
-      <View style={styles.sale}>
+      <View style={styles.amounts}>
         <AmountRow label="You paid" amountGBP={savedFlip.paidGBP} isCost />
         <AmountRow label="Your fees" amountGBP={savedFlip.feesGBP} isCost />
         <AmountRow
@@ -54,12 +71,5 @@ export const SavedFlipRecord = ({ savedFlip }: SavedFlipRecordProps) => (
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: 10 },
-  statusRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-  },
-  summary: { flexGrow: 1, flexBasis: '50%' },
-  sale: { gap: 9, paddingVertical: spacing.xs },
+  amounts: { gap: 9, paddingVertical: spacing.xs },
 });

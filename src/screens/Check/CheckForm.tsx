@@ -65,7 +65,7 @@ export const CheckForm = () => {
       { title: check.title, askingGBP: formatAmountInput(check.askingGBP) },
       { keepFieldsRef: true },
     );
-    setIsSuggesting(!check.valuation && check.suggestedWords.length === 0);
+    setIsSuggesting(false);
     setUnvaluedCheck(check.valuation ? null : check);
     if (check.valuation) {
       navigation.navigate('CheckResult', { checkId: check.id });
@@ -95,7 +95,6 @@ export const CheckForm = () => {
 
   const handleSuggestionSelect = (suggestion: string) => {
     title.field.onChange(suggestion);
-    setUnvaluedCheck(null);
     setIsSuggesting(false);
     setFocus('askingGBP');
   };

@@ -115,10 +115,7 @@ export const MessageComposer = ({ header, subject }: MessageComposerProps) => {
       }
     >
       {listing.askingGBP < MIN_OFFER_GBP ? (
-        <Banner
-          icon="gift-outline"
-          message="It's under £1, so there's no offer to make."
-        />
+        <Banner icon="gift-outline" message="Under £1, so no offer needed" />
       ) : (
         <OfferField
           askingGBP={listing.askingGBP}

@@ -27,7 +27,7 @@ test('shows the snapshot with the date it was saved', async () => {
   await renderDetail(buildSavedFlip({ savedAt: '2027-01-04T09:00:00Z' }));
 
   expect(screen.getByText('+£69.10')).toBeOnTheScreen();
-  expect(screen.getByText(/saved .*on 4 Jan/)).toBeOnTheScreen();
+  expect(screen.getByText('Figures from 4 Jan')).toBeOnTheScreen();
 });
 
 test('shows a price drop beside the unchanged snapshot', async () => {
@@ -96,6 +96,12 @@ test('changes the status', async () => {
   expect(
     screen.getByRole('button', { name: 'Status: Passed' }),
   ).toBeOnTheScreen();
+});
+
+test('shows the profit of a bought flip at the price paid', async () => {
+  await renderDetail(buildBoughtFlip({ paidGBP: 180 }));
+
+  expect(screen.getByText('−£10.90')).toBeOnTheScreen();
 });
 
 test('shows the actual profit of a sold flip with its estimate', async () => {
