@@ -78,5 +78,5 @@ def _list_term_tokens(term: Term) -> frozenset[str]:
     if term.role is Role.CODE and (stem := _CODE_STEM_PATTERN.match(term.text)):
         tokens.update(part for part in stem.groups() if len(part) >= 3)
         if len(stem[2]) >= 3:
-            tokens.add(stem.group())
+            tokens.update((stem.group(), term.text.removeprefix(stem[1])))
     return frozenset(tokens)

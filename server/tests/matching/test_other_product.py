@@ -45,6 +45,7 @@ def test_other_model_is_not_matched(title, other_title):
         ("Nikon D7500 body", "Nikon D7500 with 18-140mm lens"),
         ("DeWalt DCD796N", "DeWalt DCD796 with 2 batteries"),
         ("Canon EF 50mm f/1.8", "Canon EF 50mm f/1.4"),
+        ("Sigma 56mm f/1.4 Sony", "Sigma 56mm f/1.4 for Fuji"),
         ("Technics SL-1210 MK2", "Pair of Technics SL-1210 MK2"),
         ("LEGO 10294 Titanic", "LEGO 10294 Titanic incomplete"),
     ],
@@ -90,6 +91,9 @@ def test_accessory_or_part_is_not_the_product(title, other_title):
     [
         ("iPhone 14 armband", "iPhone 14 128GB"),
         ("Stihl MS181 chainsaw sprocket", "Stihl MS181 chainsaw"),
+        ("Xbox Series S 2TB Seagate", "Xbox Series S console"),
+        ("Ping G425 driver, head only", "Ping G425 driver"),
+        ("Shroud from RTX 3080", "RTX 3080"),
         ("Snoozeshade for Bugaboo Fox 3", "Bugaboo Fox 3"),
     ],
 )
@@ -128,5 +132,12 @@ def test_equal_model_number_of_another_maker_is_not_matched():
     assert not are_confused("Dyson V10", "LG V10")
 
 
-def test_replica_is_not_the_product():
-    assert not are_confused("Rolex Submariner 116610", "Replica Rolex Submariner 116610")
+@pytest.mark.parametrize(
+    "title", ["Replica AirPods Max", "AirPods Max 1:1", "Headphones like AirPods Max"]
+)
+def test_imitation_is_not_the_product(title):
+    assert not are_confused("AirPods Max", title)
+
+
+def test_lens_of_another_maker_for_the_same_camera_is_not_matched():
+    assert not are_confused("Nikon 85mm f/1.8", "Viltrox 85mm f/1.8 Nikon")

@@ -38,6 +38,11 @@ def test_title_matches_sales_with_the_same_title(title):
         ("Bose QC35 II", "Bose QuietComfort 35 Series 2"),
         ("GTA V PS4", "Grand Theft Auto 5 (PlayStation 4)"),
         ("Olympus Mju II", "Olympus mju 2 35mm camera"),
+        ("iPad ninth generation", "Apple iPad 9th Gen"),
+        ("Canon 24-70 2.8 L mk ii", "Canon EF 24-70mm f/2.8L II USM lens"),
+        ("Sony A7 4 camera", "Sony ILCE-7M4 camera"),
+        ("Spiderman 2 PS5", "Marvel's Spider-Man 2 (PlayStation 5)"),
+        ("DeWalt 796 bare", "DeWalt DCD796N drill"),
         ("Kärcher K4", "Karcher K4 pressure washer"),
     ],
 )

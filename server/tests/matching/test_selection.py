@@ -143,6 +143,20 @@ def test_omitted_kit_is_not_valued_from_kits_alone():
     assert result.reason is NoMatchReason.TOO_FEW_SALES
 
 
+def test_unclear_title_at_the_same_price_makes_up_a_small_sample():
+    sales = build_sales("Korg Volca Keys", [100, 104]) + build_sales(
+        "Korg Volca Keys analogue", [98]
+    )
+
+    assert len(match_title("Korg Volca Keys", sales).comparables) == 3
+
+
+def test_unclear_title_at_another_price_is_left_out():
+    sales = build_sales("Korg Volca Keys", [100, 104]) + build_sales("Korg Volca Keys case", [15])
+
+    assert match_title("Korg Volca Keys", sales).reason is NoMatchReason.TOO_FEW_SALES
+
+
 def test_sealed_listing_is_valued_from_sealed_sales():
     sales = build_sales(TITLE) + build_sales(f"{TITLE} sealed", [400, 410, 420])
 

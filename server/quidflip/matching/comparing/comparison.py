@@ -1,19 +1,23 @@
 """Decides whether a sale names the same product as a listing."""
 
 from enum import Enum, auto
+from string import ascii_lowercase
 
 from quidflip.matching.lexing.vocabulary_files import UNKNOWN_CATEGORY
 from quidflip.matching.parsing.model_codes import is_specific_code
 from quidflip.matching.parsing.offers import OfferKind
 from quidflip.matching.parsing.product_identity import Product
+from quidflip.matching.parsing.software import SOFTWARE_CATEGORIES
 
 MIN_SHARED_WORD_RATIO = 0.75
 MIN_FULL_NAME_WORD_COUNT = 2
+MIN_BARE_MODEL_LENGTH = 3
 
 
 class Relation(Enum):
     SAME = auto()
     MORE_SPECIFIC = auto()  # The sale has the listing's name and more: "iPad 9" for "iPad".
+    UNCERTAIN = auto()  # The sale adds a word, noun or brand that may be only description.
     OTHER_VARIANT = auto()
     OTHER_TYPE = auto()  # Another type of product with the name: "PS5 controller" for "PS5".
     UNRELATED = auto()
@@ -23,29 +27,66 @@ def compare_products(product: Product, mentions: frozenset[str], sale: Product) 
     """Compare a listing's product and mentions with a sale that has its candidate tokens."""
     if not _is_same_maker(product, sale):
         return Relation.UNRELATED
+    relation = _compare_names(product, mentions, sale)
     if not _is_same_type(product, sale):
-        return Relation.OTHER_TYPE
+        has_same_model = bool(product.models and product.brands) and relation is Relation.SAME
+        return Relation.UNCERTAIN if has_same_model else Relation.OTHER_TYPE
+    # A second brand is a board's maker in "MSI GeForce", but sets the price in "Scuf PS5 pad".
+    is_model_decisive = product.category.is_model_sufficient or product.has_specific_model
+    has_other_brand = bool(product.brands and sale.brands) and product.brands != sale.brands
+    if relation is Relation.SAME and has_other_brand and not is_model_decisive:
+        return Relation.UNCERTAIN
+    return relation
+
+
+def _compare_names(product: Product, mentions: frozenset[str], sale: Product) -> Relation:
     if product.lines != sale.lines or product.variants != sale.variants:
         return Relation.OTHER_VARIANT
     if not product.models:
         return _compare_without_model(product, mentions, sale)
-    is_same = product.models == sale.models and _covers_words(mentions, sale)
-    return Relation.SAME if is_same else Relation.OTHER_VARIANT
+    if not _is_same_model(product, sale):
+        return Relation.OTHER_VARIANT
+    if _covers_words(mentions, sale):
+        return Relation.SAME
+    return Relation.UNCERTAIN if _can_omit_words(product) else Relation.OTHER_VARIANT
+
+
+def _can_omit_words(product: Product) -> bool:
+    """Return whether a sale's further words may be description. A game's words never are."""
+    if product.categories[0] in SOFTWARE_CATEGORIES or product.category.is_colour_significant:
+        return False
+    return bool(product.brands and (product.lines or product.distinctive_words))
 
 
 def _are_compatible(values: frozenset[str], other_values: frozenset[str]) -> bool:
     return not values or not other_values or not values.isdisjoint(other_values)
 
 
+def _is_same_model(product: Product, sale: Product) -> bool:
+    """Return whether the models are equal, or the listing omits the letters: "Technics 1210"."""
+    if product.models == sale.models or not sale.models:
+        return bool(sale.models)
+    number = sale.models[0].lstrip(ascii_lowercase)
+    has_same_brand = not product.brands.isdisjoint(sale.brands)
+    return (
+        has_same_brand
+        and len(number) >= MIN_BARE_MODEL_LENGTH
+        and product.models == (number, *sale.models[1:])
+    )
+
+
 def _is_same_maker(product: Product, sale: Product) -> bool:
+    if (
+        product.category.is_component
+        and product.has_specific_model
+        and product.categories == sale.categories
+    ):
+        return True  # A chip's number identifies it, whichever board maker or series is named.
     if not _are_compatible(product.series, sale.series):
         return False
     if bool(product.brands) != bool(sale.brands):
         return _is_recognisable_without_brand(product) and _is_recognisable_without_brand(sale)
-    # A second brand is a board's maker in "MSI GeForce", but sets the price in "Scuf PS5 pad".
-    if product.category.is_model_sufficient or product.has_specific_model:
-        return _are_compatible(product.brands, sale.brands)
-    return product.brands == sale.brands
+    return _are_compatible(product.brands, sale.brands)
 
 
 def _is_recognisable_without_brand(product: Product) -> bool:
@@ -95,6 +136,10 @@ def _compare_without_model(product: Product, mentions: frozenset[str], sale: Pro
     if sale.models:
         # "LEGO Hogwarts Castle" names the set without its number.
         is_named_in_full = len(product.distinctive_words) >= MIN_FULL_NAME_WORD_COUNT
-        if not (is_named_in_full and is_specific_code(sale.models[0])):
+        if not is_specific_code(sale.models[0]):
             return Relation.MORE_SPECIFIC
-    return Relation.SAME if _covers_words(mentions, sale) else Relation.MORE_SPECIFIC
+        if not is_named_in_full:
+            return Relation.UNCERTAIN if _can_omit_words(product) else Relation.MORE_SPECIFIC
+    if _covers_words(mentions, sale):
+        return Relation.SAME
+    return Relation.UNCERTAIN if _can_omit_words(product) else Relation.MORE_SPECIFIC

@@ -25,6 +25,12 @@ def list_description(title: ParsedTitle) -> Description:
     """Return the words about the subject that are not part of its name."""
     product = title.product
     name = {*product.brands, *product.models, *product.words, *product.variants, *product.nouns}
+    name.update(
+        value
+        for dimension, values in title.details.items()
+        if dimension != "code"
+        for value in values
+    )
     return tuple(
         word
         for word in title.mentions

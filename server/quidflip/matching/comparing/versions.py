@@ -29,7 +29,9 @@ def select_version(details: Details, sales: list[ParsedSale]) -> list[ParsedSale
         sales = _prefer_stated(dimension, sales)
     dimensions = {dimension for sale in sales for dimension in sale.title.details}
     for dimension in sorted(dimensions - details.keys()):
-        select_sales = _select_plain if dimension in ("edition", "code") else _select_cheapest
+        select_sales = (
+            _select_plain if dimension in ("edition", "code", "bundle") else _select_cheapest
+        )
         sales = select_sales(dimension, sales)
     return sales
 
@@ -65,6 +67,18 @@ def select_condition(sales: list[ParsedSale], *, is_new: bool) -> list[ParsedSal
         if len(used_sales) < MIN_SALE_COUNT and premium <= SMALL_GROUP_TOLERANCE
         else used_sales
     )
+
+
+def confirm_by_price(
+    uncertain_sales: list[ParsedSale], sales: list[ParsedSale]
+) -> list[ParsedSale]:
+    """Return the uncertain_sales at the price of sales, when sales are too few by themselves."""
+    if not 0 < len(sales) < MIN_SALE_COUNT:
+        return []
+    median = calculate_median_log_price(sales)
+    return [
+        sale for sale in uncertain_sales if abs(sale.log_price - median) <= SMALL_GROUP_TOLERANCE
+    ]
 
 
 def _calculate_premium(sales: list[ParsedSale], other_sales: list[ParsedSale]) -> float:
@@ -130,8 +144,11 @@ def _select_edition(edition: frozenset[str], sales: list[ParsedSale]) -> list[Pa
         and plain_sales
         and abs(_calculate_premium(plain_sales, named_sales)) <= SMALL_GROUP_TOLERANCE
     ):
-        return named_sales + plain_sales
-    return named_sales
+        named_sales += plain_sales
+    kept_sales = set(named_sales)
+    return named_sales + confirm_by_price(
+        [sale for sale in sales if sale not in kept_sales], named_sales
+    )
 
 
 def _select_plain(dimension: str, sales: list[ParsedSale]) -> list[ParsedSale]:

@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from quidflip.matching.lexing.lexicon import LEXICON
 from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE, is_numbered_word, scan_words
-from quidflip.matching.lexing.terms import SEPARATOR, Role, Term, Terms, get_term
+from quidflip.matching.lexing.terms import MODEL_ROLES, SEPARATOR, Role, Term, Terms, get_term
 from quidflip.matching.lexing.vocabulary_files import ALIASES, CATEGORIES
 from quidflip.matching.lexing.word_classes import classify_word
 
@@ -13,7 +13,7 @@ MAX_CODE_PREFIX_LENGTH = 3
 
 _CODE_SUFFIXES = frozenset({"r", "s", "x"})
 _PLUS = LEXICON["plus"]
-_AND = LEXICON["and"]
+_PLUS_SIGN = classify_word("+")
 _ROLES_BEFORE_PLUS = frozenset({Role.CODE, Role.NUMBER, Role.WORD, Role.VARIANT})
 _ROLES_AFTER_PLUS = frozenset({Role.SEPARATOR, Role.MARKER, Role.COLOUR, Role.VARIANT})
 _ROLES_BEFORE_CODE = frozenset({Role.BRAND, Role.SERIES})
@@ -90,8 +90,10 @@ def _is_code_prefix(phrase: str, term: Term, previous_term: Term, next_term: Ter
         and phrase in CATEGORIES[previous_term.categories[0]].variant_texts
     ):
         return False
-    if term.role is Role.WORD:
+    if term.role is Role.WORD or (term.role is Role.COMMON and len(phrase) <= 2):
         return True
+    if term.role is Role.VARIANT and len(phrase) <= 2:
+        return previous_term.role not in MODEL_ROLES | {Role.LINE}  # "TI-84", but "3060 Ti 8".
     # After a brand, a short word starts a code: "Sennheiser HD 600", "Sony RX 100".
     is_of_same_category = not set(term.categories).isdisjoint(previous_term.categories)
     return len(phrase) <= 2 and previous_term.role in _ROLES_BEFORE_CODE and not is_of_same_category
@@ -121,4 +123,4 @@ def _resolve_plus(terms: Terms, index: int) -> Term:
         )
     else:
         return term
-    return _PLUS if is_variant else _AND
+    return _PLUS if is_variant else _PLUS_SIGN

@@ -22,9 +22,14 @@ NUMBER_REWRITES = (
     (rf"\d+ ?% batt(?:ery)?{_END}|\d\d?,\d{_END}(?!,)", IGNORED_WORD),
     (rf"{_NUMBER}[ -]?(?:%|(?:{'|'.join(DETAILS.ignored_units)})s?{_END})", IGNORED_WORD),
     (rf"(?:\d{{8,}}|\d{{3,4}} ?x ?\d{{3,4}}p?|(?:720|1080|1440|2160)p){_END}", IGNORED_WORD),
-    # "2nd generation".
+    # "1:1" is a seller's word for a fake.
+    (r"1:1(?![\d.]| macro)", "replica"),
+    # "2nd generation", and Sony's "7M3".
+    (rf"([79][rsc]?)m([2-5]){_END}", "a{0} gen:{1}"),
     (rf"(\d\d?) ?(?:st|nd|rd|th)(?:[ -]?gen(?:eration)?)?{_END}", "gen:{0}"),
-    # Lenses: "50mm 1.8", "18-55 mm", "18 55mm", "18-55 kit".
+    # Lenses: "24-70 2.8", "50 f1.8", "50mm 1.8", "18-55 mm", "18 55mm", "18-55 kit".
+    (rf"({_ZOOM_START})-(\d{{2,3}}) f?([1-5]\.\d|4(?![\d.]| ?[a-km-z]))", "{0}-{1}mm f/{2}"),
+    (r"(\d{2,3})(?= f/?[0-5]\.\d)", "{0}mm"),
     (r"(?<=mm )([0-5]\.\d)(?! ?(?:in|\"))", "f/{0}"),
     (r"(\d{1,3})(?: ?mm)? ?- ?(\d{2,3}) ?mm(?<! - \d\dmm)", "{0}-{1}mm"),
     (rf"({_ZOOM_START}) (\d{{2,3}}) ?mm", "{0}-{1}mm"),
@@ -35,10 +40,10 @@ NUMBER_REWRITES = (
     (r"(128|256|512|120|240|250|500)(?= ?(?:ssd|hdd))", "{0}gb"),
     (rf"(6|8|16|32|64|128|256|512)g{_END}", "{0}gb"),
     # Other measures: "65W", '21 5"', "13in", "9 in 1", "18 volt".
-    (rf"(\d{{1,2}}[05]|[1-3]\d[05]0)w{_END}", "{0}watt"),
+    (rf"(\d{{1,2}}[05]|[1-3]\d\d0)w{_END}", "{0}watt"),
+    (rf"(\d\d?)[ -]?in[ -]?1{_END}", "{0}-in-1"),
     (r"([1-3]\d) (\d) ?(?:\"|inch\b)", "{0}.{1}inch"),
     (rf"({_NUMBER})(?:\"|-?in{_END})", "{0}inch"),
-    (rf"(\d\d?)[ -]?in[ -]?1{_END}", "{0}-in-1"),
     (rf"(?!\d{{4}} ?[a-z]{_END})({_NUMBER})[ -]?({'|'.join(UNITS)}){_END}", "{0}{1}"),
     # Codes of two numbers: a card's "4/102", a shoe's "555088 101" and its colourway "72-10".
     (rf"(\d{{1,3}})/([1-3]\d\d){_END}(?! ?gb|/)", "{0}-{1}"),
@@ -62,19 +67,25 @@ OTHER_REWRITES = (
     (rf"(ii|iii|iv|vi|vii|viii|ix|xi|xii|xiii|xiv|xv|xvi){_END}", "gen:{0}"),
     (rf"([a-z]{{0,2}}\d+[a-z]?)(?:mk)?(?<!i)(ii|iii|iv){_END}", "{0} gen:{1}"),
     (rf"([a-z]*\d+[a-z]?)mk(\d){_END}", "{0} gen:{1}"),
-    # Codes in pieces: "DD1391 100", "GSB 18V-55".
+    (rf"(a\d[rsc]?)m([2-5]){_END}", "{0} gen:{1}"),
+    # Codes in pieces: "DD1391 100", "GSB 18V-55", and "X-100V", which is no voltage.
     (rf"([a-z]{{2}}\d{{4}})[ -](\d{{3}}){_END}", "{0}-{1}"),
     (rf"([a-z]{{3}}) ?(12|18|36) ?v[ -]?(\d{{2,3}}){_END}(?! ?[a-z]{{2}}\b)", "{0}{1}v{2}"),
+    (rf"x[ -]?100 ?v{_END}", "x100v"),
+    # A battery platform before a model: "M18FID2".
+    (r"(m12|m18)(?=[a-z])", "{0}"),
+    # A lens mount before a focal length: "RF50mm".
+    (r"(ef|rf|xf|xc|fe)(?=\d{2,3}(?:mm|-\d| f/?\d))", "{0}"),
     # Apertures: "F1.8", "1:3.5-5.6", "f/4".
     (r"(?:f ?/? ?|1:)(\d\.\d)(?: ?- ?\d\.\d)?", "f/{0}"),
     (r"f(?:/|(?<=mm f))(\d\d?)(?: ?- ?\d\.\d)?", "f/{0}"),
     # A trading card's grade: "PSA 9".
-    (rf"(?:psa|bgs|cgc) ?(\d\d?(?:\.5)?){_END}", "graded grade:{0}"),
+    (rf"(?:psa|bgs|cgc) ?(\d\d?(?:\.5)?){_END}", "slabbed grade:{0}"),
     # Abbreviations and punctuation.
     (r"(dr|mr|st)\.", "{0}"),
     (r"w/o(?:ut)?\b", "without"),
     (r"(?<=[a-z0-9])\+(?![a-z0-9])", "plus"),
     (r"\+", "+"),
     (r"&", "and"),
-    (r"[,;:()\[\]{}|/*!?~【】•\u2013\u2014]|\.(?= |\.)|(?<= )-|-(?= )", SEPARATOR_WORD),
+    (r"(?!:\d)[,;:()\[\]{}|/*!?~【】•\u2013\u2014]|\.(?= |\.)|(?<= )-|-(?= )", SEPARATOR_WORD),
 )

@@ -50,7 +50,7 @@ def is_numbered_word(text: str) -> bool:
 
 
 def _normalise_characters(text: str) -> str:
-    text = _INCH_MARK_PATTERN.sub('"', text).replace("™", " ")
+    text = _INCH_MARK_PATTERN.sub('"', text).replace("™", " ").replace("\u03b1", "a")
     return _DELETED_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFKD", text).casefold())
 
 

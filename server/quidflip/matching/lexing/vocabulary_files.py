@@ -58,6 +58,7 @@ class Category(VocabularyTable):
     is_model_sufficient: bool = False
     is_colour_significant: bool = False
     is_code_suffix_ignored: bool = False
+    has_fit: bool = False
     is_component: bool = False
     has_components: bool = False
 

@@ -45,7 +45,8 @@ def _infer_from_component(
             return computer_nouns[0].categories[:1]
     brand_computers = _intersect(brand_categories, _COMPUTER_CATEGORIES)
     has_computer_brand = brand_computers and own_category not in brand_categories
-    if has_other_component or (has_computer_brand and not has_own_noun):
+    has_screen = any(term.dimension == "screen" for term in terms)
+    if has_other_component or ((has_computer_brand or has_screen) and not has_own_noun):
         return brand_computers or _COMPUTER_CATEGORIES
     return (own_category,)
 

@@ -49,6 +49,12 @@ def read_details(offer: Offer, model: Term | None) -> dict[str, set[str]]:
     if "capacity" in values:
         values["memory"], values["capacity"] = _split_capacities(values["capacity"], offer)
     values["size"] = _band_sizes(values.get("size", set()), offer.category.max_junior_size)
+    values["bundle"] = {
+        term.text for term in offer.extras if term.role is Role.LINE and term not in offer.subject
+    }
+    if offer.category.has_fit:
+        brands = [term.brand for term in offer.subject + offer.extras if term.brand]
+        values["fit"] = set(brands) - set(brands[:1])
     if offer.category.kit_words and not offer.noun:
         values.update(_read_kit(offer, model, values))
     return values

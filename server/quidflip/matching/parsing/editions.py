@@ -24,7 +24,13 @@ def read_trailing_word(offer: Offer) -> Terms:
     """Return an unknown word that ends the subject after its noun, as in "chainsaw sprocket"."""
     terms = offer.subject
     noun, word = get_term(terms, len(terms) - 2), get_term(terms, len(terms) - 1)
-    if offer.category.is_colour_significant or not offer.is_own_noun(noun):
+    # Accessories come in the product's sizes too: "Apple Watch 8 45mm sweatband".
+    is_after_size = (
+        noun.dimension in ("length", "screen")
+        and offer.has_own_line
+        and not any(map(offer.is_item_evidence, terms))
+    )
+    if offer.category.is_colour_significant or not (is_after_size or offer.is_own_noun(noun)):
         return ()
     is_known = is_option(word, offer.category_name) or word.text in offer.category.variant_texts
     is_word = word.role is Role.WORD and len(word.text) >= MIN_TRAILING_WORD_LENGTH

@@ -2,6 +2,7 @@
 
 from quidflip.matching.lexing.terms import FAMILY_ROLES, MODEL_ROLES, OBJECT_ROLES, Role, get_term
 from quidflip.matching.parsing.category_inference import is_component
+from quidflip.matching.parsing.details import is_option
 from quidflip.matching.parsing.offers import Offer
 
 _IDENTITY_ROLES = MODEL_ROLES | {Role.LINE}
@@ -40,10 +41,7 @@ def _describes_product(offer: Offer, index: int) -> bool:
     if category.has_components and is_component(term):
         return index > 0
     if term.text in category.feature_texts:
-        return (
-            any(offer.is_own_noun(other) or other.role is Role.MEASURE for other in terms[index:])
-            or get_term(terms, index - 1).role is Role.MEASURE
-        )
+        return any(offer.is_own_noun(other) or other.role is Role.MEASURE for other in terms)
     if offer.is_own_noun(get_term(terms, index + 1)):
         follows_model = any(earlier.role in _IDENTITY_ROLES for earlier in terms[:index])
         return not follows_model or term.role is Role.NOUN or terms[index - 1].role is Role.MEASURE
@@ -80,7 +78,7 @@ def _is_extra(offer: Offer, index: int) -> bool:
         return True  # A controller has no capacity, so "PS4 1TB controller" is a console.
     # In "camera case" the object ends the product's own phrase, and in "camera, case" it does not.
     return any(
-        other.role in _CLOSING_ROLES or other.text == "body"
+        other.role in _CLOSING_ROLES or other.text in ("body", "on")
         for other in terms[evidence_index + 1 : index]
     )
 
@@ -92,11 +90,18 @@ def _is_counted(offer: Offer, index: int) -> bool:
         return False
     if any(term.role in FAMILY_ROLES for term in name_terms):
         # After a line with numbered models, the number is the model: "iPad 2 case".
-        if not offer.category.software_category or name_terms[-1].role in (Role.WORD, Role.STOP):
+        if (
+            not offer.category.software_category
+            or name_terms[-1].role is Role.WORD
+            or name_terms[-1].text == "series"
+        ):
             return False
         # "PS4 5 games" may be only games. A second extra or a variant shows that it is a console.
         objects = {term for term in offer.subject + offer.extras if term.role in OBJECT_ROLES}
-        has_variant = any(term.text in offer.category.variant_texts for term in name_terms)
+        has_variant = any(
+            term.text in offer.category.variant_texts or is_option(term, offer.category_name)
+            for term in name_terms
+        )
         return len(count.text) <= 2 and (
             has_variant or sum(term.role is Role.NOUN for term in objects) > 1
         )

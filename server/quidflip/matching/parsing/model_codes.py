@@ -38,12 +38,21 @@ def find_model_index(terms: Terms, offer: Offer) -> int | None:
     if category.model_details or category.model_pattern:
         return _find_prescribed_model_index(terms, offer)
     start = next((index for index, term in enumerate(terms) if term.role in MAKER_ROLES), 0)
-    indexes = [index for index, term in enumerate(terms) if term.role in MODEL_ROLES]
+    indexes = [
+        index
+        for index, term in enumerate(terms)
+        if term.role in MODEL_ROLES and "." not in term.text
+    ]
     later_indexes = [index for index in indexes if index >= start]
     if has_own_line:
         ranked_indexes = [index for index in later_indexes if _is_line_model(terms, index)]
     else:
         ranked_indexes = [
+            *(
+                index
+                for index in later_indexes
+                if category.is_component and get_term(terms, index - 1).role is Role.SERIES
+            ),
             *(index for index in later_indexes if _is_model(terms, index)),
             *(index for index in indexes if index < start and len(terms[index].text) > 2),
             *(index for index in later_indexes if get_term(terms, index - 1).role is Role.BRAND),
@@ -79,6 +88,7 @@ def _is_model(terms: Terms, index: int) -> bool:
     term = terms[index]
     previous_role = _get_previous_role(terms, index, frozenset({Role.STOP}))
     if term.role is not Role.NUMBER:
+        previous_role = _get_previous_role(terms, index, frozenset({Role.STOP, Role.SEPARATOR}))
         return term.role is Role.CODE or previous_role in FAMILY_ROLES | {Role.WORD}
     if term.text.isdigit() and len(term.text) > 2:
         return previous_role is not Role.FILLER or index == 1  # Else it is a stock number.

@@ -54,14 +54,23 @@ def read_name(offer: Offer) -> Name:
     variants = _select_variants(prefix + suffix, offer)
     suffix_words = tuple(term for term in suffix if term not in variants)
     name = Name(
-        models=_read_models(terms, index),
+        models=_read_models(terms, index, offer),
         words=tuple(term for term in prefix if term.role in WORD_ROLES and term not in variants),
         variants=variants,
         edition=read_edition(terms[index], suffix_words, offer),
     )
     if offer.has_own_line or offer.category.is_colour_significant:
         return replace(name, codes=_select_codes(terms[:index] + terms[index + 1 :]))
-    return _add_submodel(_add_range(name, terms, index, offer), get_term(terms, index + 1))
+    next_term = get_term(terms, index + 1)
+    if terms[index].role is Role.CODE and name.words and _has_maker(terms):
+        # A brand and a code are a name, so "Dyson Animal V8" is read as "Dyson V8 Animal".
+        edition = tuple(
+            term for term in name.words if term.role is not Role.COMMON and len(term.text) > 2
+        )[-1:]
+        name = replace(name, words=(), edition=edition or name.edition)
+    elif terms[index].role is Role.GENERATION and next_term.role is Role.NUMBER:
+        name = replace(name, edition=(next_term,))
+    return _add_submodel(_add_range(name, terms, index, offer), next_term)
 
 
 def _add_range(name: Name, terms: Terms, index: int, offer: Offer) -> Name:
@@ -107,9 +116,17 @@ def _take_run(terms: Terms) -> Terms:
     return tuple(term for term in terms[:length] if term.role is not Role.STOP)
 
 
-def _read_models(terms: Terms, index: int) -> Terms:
+def _read_models(terms: Terms, index: int, offer: Offer) -> Terms:
     """Return the model at index with the generation that follows it, as in "5D Mark III"."""
     model, later_terms = terms[index], terms[index + 1 :]
+    if offer.category.is_component:
+        return (model,)
+    if (
+        model.role is Role.CODE
+        and not is_specific_code(model.text)
+        and _is_bare_generation(later_terms, offer)
+    ):
+        return model, later_terms[0]
     if version := _VERSION_PATTERN.match(" ".join(term.text for term in later_terms[:2])):
         return model, classify_word(f"gen:{version[1]}")
     if model.role is not Role.MEASURE:
@@ -119,13 +136,21 @@ def _read_models(terms: Terms, index: int) -> Terms:
     return (model, *(term for term in generations if term.text != model.text))
 
 
+def _is_bare_generation(terms: Terms, offer: Offer) -> bool:
+    """Return whether terms start with the "3" of "A7 3 camera", which counts nothing."""
+    next_term = get_term(terms, 1)
+    ends_name = next_term.role in (Role.SEPARATOR, Role.STOP) or offer.is_own_noun(next_term)
+    return ends_name and get_term(terms, 0).text in ("2", "3", "4", "5")
+
+
 def _read_prefix(terms: Terms, index: int, offer: Offer) -> Terms:
     """Return the words that the model at index needs, as "5" needs "Charge" in "JBL Charge 5"."""
     model, category = terms[index], offer.category
     if is_specific_code(model.text) or model.role is Role.MEASURE or category.is_component:
         # Without a known maker, the first distinctive word is taken for the brand.
         words = tuple(term for term in terms[:index] if term.role is Role.WORD)
-        return () if _has_maker(terms) else words[:1]
+        is_other_maker = category.has_fit and terms[0].role is Role.WORD  # "Meike 85mm Sony".
+        return () if _has_maker(terms) and not is_other_maker else words[:1]
     if category.is_colour_significant and (offer.has_own_line or model.role is Role.CODE):
         return ()
     if model.role is Role.GENERATION or get_term(terms, index - 1).role is Role.NOUN:

@@ -7,7 +7,6 @@ from quidflip.matching.lexing.terms import (
     MAKER_ROLES,
     MODEL_ROLES,
     OBJECT_ROLES,
-    SEPARATOR,
     Role,
     Term,
     Terms,
@@ -27,17 +26,27 @@ _LIST_ROLES = frozenset({Role.SEPARATOR, Role.OR, Role.AND, Role.VARIANT, Role.L
 
 def classify_kind(offer: Offer, model: Term | None) -> OfferKind:
     terms = offer.subject + offer.extras
-    for previous_term, term in pairwise((SEPARATOR, *terms)):
+    for index, term in enumerate(terms):
+        previous_term = get_term(terms, index - 1)
         if previous_term.role is Role.WITHOUT:
             if term.role is Role.NOUN and offer.is_own_noun(term):
                 return OfferKind.BOX_ONLY  # "No console".
-        elif term.role is Role.REPLICA:
+        elif term.role is Role.REPLICA and get_term(terms, index + 1).role is not Role.CODE:
             return OfferKind.REPLICA
         elif term.role is Role.BOX_ONLY and previous_term.role is not Role.WITH:
             return OfferKind.BOX_ONLY
+    if offer.kind is OfferKind.ITEM and _has_unlisted_part(offer):
+        return OfferKind.PART
     if offer.kind is OfferKind.ITEM and _has_several_items(offer, model):
         return OfferKind.LOT
     return offer.kind
+
+
+def _has_unlisted_part(offer: Offer) -> bool:
+    """Return whether the subject ends with an unknown word and "only", as in "head only"."""
+    word, last_term = (get_term(offer.subject, len(offer.subject) - offset) for offset in (2, 1))
+    is_known = is_option(word, offer.category_name) or word.text in offer.category.variant_texts
+    return word.role is Role.WORD and last_term.role is Role.ONLY and not is_known
 
 
 def _has_several_items(offer: Offer, model: Term | None) -> bool:
@@ -57,7 +66,7 @@ def _has_leading_count(offer: Offer, model: Term | None) -> bool:
     terms = offer.subject
     index = next((i for i, term in enumerate(terms) if term.role not in _OPENING_ROLES), 0)
     term, next_term = get_term(terms, index), get_term(terms, index + 1)
-    if term is model or term.text in ("1", "1x"):
+    if (term is model and terms.count(term) == 1) or term.text in ("1", "1x"):
         return False
     if term.role is Role.COUNT or _TRAILING_COUNT_PATTERN.fullmatch(term.text):
         return True

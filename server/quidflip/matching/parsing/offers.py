@@ -45,6 +45,11 @@ class Offer:
     def is_own_noun(self, term: Term) -> bool:
         return term.role in OBJECT_ROLES and self.category_name in term.categories
 
+    def is_foreign_brand(self, term: Term) -> bool:
+        """Return whether term is a brand of other goods, as in "Xbox One 2TB Seagate"."""
+        is_other_category = term.role is Role.BRAND and self.category_name not in term.categories
+        return is_other_category and self.has_own_line and not self.category.has_components
+
     def is_item_evidence(self, term: Term) -> bool:
         """Return whether term describes the product itself, so that it is not only referred to."""
         return term.role is Role.MARKER or term.dimension == "capacity" or self.is_own_noun(term)

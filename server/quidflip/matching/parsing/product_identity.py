@@ -67,11 +67,15 @@ def build_product(offer: Offer, name: Name, details: Details) -> Product:
 def select_makers(offer: Offer) -> list[Term]:
     """Return the subject's brands, lines and series, without those of a computer's components."""
     has_components = offer.category.has_components
-    return [
+    makers = [
         term
         for term in offer.subject
-        if term.role in MAKER_ROLES and not (has_components and is_component(term))
+        if term.role in MAKER_ROLES
+        and not (has_components and is_component(term))
+        and not offer.is_foreign_brand(term)
     ]
+    # Further brands say which camera a lens fits.
+    return makers[:1] if offer.category.has_fit else makers
 
 
 def _list_models(offer: Offer, name: Name) -> tuple[str, ...]:

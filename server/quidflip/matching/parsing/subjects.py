@@ -114,7 +114,8 @@ def _joins_like_terms(terms: Terms, index: int) -> bool:
             previous_term.role is Role.NUMBER and len(previous_term.text) == len(next_term.text) > 1
         )
     return (
-        previous_term.text != "body"
+        terms[index].text != "+"
+        and previous_term.text != "body"
         and previous_term.role in _JOINED_ROLES
         and next_term.role in _JOINED_ROLES
     )

@@ -65,7 +65,8 @@ def _parse_terms(terms: Terms) -> ParsedTitle:
 
 def _build_details(offer: Offer, name: Name) -> Details:
     values = read_details(offer, name.model)
-    values["edition"] = {term.text for term in name.edition}
+    edition = name.edition or list(filter(offer.is_foreign_brand, offer.subject))[:1]
+    values["edition"] = {term.text for term in edition}
     values["submodel"] = {term.text for term in name.submodel}
     values["range"] = {term.text for term in name.range_words}
     values["code"] = {term.text for term in name.codes}
