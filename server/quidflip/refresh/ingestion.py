@@ -15,6 +15,7 @@ from quidflip.marketplace.records import ListingRecord
 from quidflip.marketplace.service import upsert_listings
 from quidflip.marketplace.sources import ListingSource, SourceError
 from quidflip.matching.products import build_product_key
+from quidflip.matching.tokens import tokenize_query, tokenize_title
 from quidflip.refresh.expiry import (
     clear_missing_listings,
     get_previous_listing_ids,
@@ -68,30 +69,27 @@ class ScopeRefresher:
             raise SourceError("the source's Retry-After has not elapsed")
         previous_ids = get_previous_listing_ids(self.session, scope.id)
         search_arguments = (scope.lat, scope.lng, scope.radius_miles, scope.query)
+        query_tokens = set(tokenize_query(scope.query) if scope.query else [])
         # Release the connection while the source responds.
         self.session.commit()
 
         listing_ids: set[str] = set()
         for batch in _split_into_batches(source.search(*search_arguments)):
             batch_ids = {record.id for record in batch}
-            self._store_batch(batch, previous_ids)
+            self._store_batch(_sort_by_urgency(batch, previous_ids, query_tokens))
             if is_poll and batch_ids <= previous_ids:
                 return None
             listing_ids |= batch_ids
         return listing_ids
 
-    def _store_batch(self, batch: list[ListingRecord], previous_ids: set[str]) -> None:
+    def _store_batch(self, batch: list[ListingRecord]) -> None:
         # Sales come first: a listing stored without them could be valued on a partial set.
         titles = [record.title for record in batch if not record.removed]
         fetch_stale_sales(self.session, self.adapters.sold_source, titles, self.adapters.clock())
         self.session.commit()
 
-        # New listings come first, and those of one product are adjacent to share their sales.
-        records = sorted(
-            batch, key=lambda record: (record.id in previous_ids, build_product_key(record.title))
-        )
-        for start_index in range(0, len(records), LISTINGS_PER_COMMIT):
-            self._store_listings(records[start_index : start_index + LISTINGS_PER_COMMIT])
+        for start_index in range(0, len(batch), LISTINGS_PER_COMMIT):
+            self._store_listings(batch[start_index : start_index + LISTINGS_PER_COMMIT])
 
     def _store_listings(self, records: list[ListingRecord]) -> None:
         listing_ids = [record.id for record in records]
@@ -130,6 +128,20 @@ class ScopeRefresher:
         return self.session.get(
             RefreshScope, scope_id, with_for_update=True, populate_existing=True
         )
+
+
+def _sort_by_urgency(
+    records: list[ListingRecord], previous_ids: set[str], query_tokens: set[str]
+) -> list[ListingRecord]:
+    """Put possible alerts first, and keep a product's listings together to share their sales."""
+    return sorted(
+        records,
+        key=lambda record: (
+            record.id in previous_ids,
+            not query_tokens.issubset(tokenize_title(record.title)),
+            build_product_key(record.title),
+        ),
+    )
 
 
 def _split_into_batches(records: Iterable[ListingRecord]) -> Iterator[list[ListingRecord]]:
