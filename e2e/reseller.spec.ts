@@ -181,6 +181,13 @@ test('a free user counts the real profit', async ({
     await expect(getButton(page, /Paid £90/)).toBeVisible();
   });
 
+  await test.step('see the stock at the price paid', async () => {
+    await banner.click();
+    await expect(getVisibleText(page, '£90.00')).toBeVisible();
+    await expect(getVisibleText(page, '+£79.10')).toBeVisible();
+    await getButton(page, 'Back').click();
+  });
+
   await test.step('record the sale', async () => {
     await selectStatus(page, 'Bought', 'Sold');
     await expect(page.getByRole('textbox', { name: 'Fees' })).toBeEmpty();

@@ -42,10 +42,16 @@ _RECENT_SALES_QUERY: Select[UUID, str, date | None, Decimal | None, Decimal] = (
     .order_by(col(SavedFlip.sold_on).desc(), col(SavedFlip.saved_at).desc())
     .limit(RECENT_SALE_COUNT)
 )
+# The card's estimate assumed that the user would pay the asking price.
+_PROFIT_AT_PRICE_PAID_GBP = (
+    col(SavedFlip.estimated_profit_gbp)
+    + col(SavedFlip.snapshot)["asking_gbp"].as_numeric(12, 2)
+    - col(SavedFlip.paid_gbp)
+)
 _STOCK_QUERY = select(
     func.count().label("item_count"),
     func.coalesce(func.sum(SavedFlip.paid_gbp), 0).label("paid_gbp"),
-    func.coalesce(func.sum(SavedFlip.estimated_profit_gbp), 0).label("estimated_profit_gbp"),
+    func.coalesce(func.sum(_PROFIT_AT_PRICE_PAID_GBP), 0).label("estimated_profit_gbp"),
 ).where(_IS_OWN, col(SavedFlip.status) == FlipStatus.BOUGHT)
 
 

@@ -33,7 +33,7 @@ def create_record(session, user):
             "sold_on": "2027-01-05",
             "fees_gbp": "27.18",
             "postage_gbp": "5",
-            "snapshot": {},
+            "snapshot": {"asking_gbp": 100},
             "evidence": {},
         }
         session.add(SavedFlip.model_validate(defaults | fields))

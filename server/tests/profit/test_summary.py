@@ -72,7 +72,13 @@ def test_status_decides_whether_a_flip_is_stock_or_a_sale(client, create_record)
     summary = get_summary(client)
 
     assert summary["soldCount"] == 1
-    assert summary["stock"] == {"itemCount": 1, "paidGBP": 90, "estimatedProfitGBP": 69.10}
+    assert summary["stock"] == {"itemCount": 1, "paidGBP": 90, "estimatedProfitGBP": 79.10}
+
+
+def test_stock_bought_above_break_even_is_an_estimated_loss(client, create_record):
+    create_record(status=FlipStatus.BOUGHT, paid_gbp=180)
+
+    assert get_summary(client)["stock"]["estimatedProfitGBP"] == -10.90
 
 
 def test_recent_sales_are_the_latest_ten(client, create_record):
