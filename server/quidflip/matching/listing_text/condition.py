@@ -1,31 +1,53 @@
 """Whether the seller says that the item is faulty or locked now."""
 
-from quidflip.matching.listing_text.mentions import Mention, find_assertions
+from collections.abc import Iterator
+
+from quidflip.matching.listing_text.mentions import Mention, find_assertions, has_assertion
 from quidflip.matching.listing_text.normalization import NormalizedText, normalize_text
+from quidflip.matching.listing_text.other_items import find_item_kinds, is_about_another_item
 from quidflip.matching.listing_text.phrase_set import load_phrase_set
+
+LOCKABLE_KINDS = frozenset({"phone", "tablet", "computer", "console", "watch", "camera", "audio"})
 
 
 def has_faulty_words(text: str) -> bool:
     """The first line of text is the title."""
+    title = text.partition("\n")[0]
     return any(
-        not _is_repaired(mention) and not _is_about_another_item(mention, text.partition("\n")[0])
-        for mention in find_assertions(normalize_text(text), "faults", "mentions")
+        not _is_repaired(mention) and not is_about_another_item(mention, title)
+        for mention in _find_faults(normalize_text(text))
     )
 
 
 def has_locked_words(text: str) -> bool:
+    """The first line of text is the title."""
+    title = text.partition("\n")[0]
     return any(
-        not _find_remedy_clauses(mention, "locks")
+        not _find_remedy_clauses(mention, "locks") and not _is_physical_lock(mention, title)
         for mention in find_assertions(normalize_text(text), "locks", "mentions")
     )
 
 
-def _find_remedy_clauses(mention: Mention, file_name: str) -> list[NormalizedText]:
+def _is_physical_lock(mention: Mention, title: str) -> bool:
+    """A bare "locked" names no account or network lock on a drill or a pram."""
+    title_kinds = find_item_kinds(normalize_text(title))
+    return mention.phrase == "locked" and bool(title_kinds) and not title_kinds & LOCKABLE_KINDS
+
+
+def _find_faults(text: NormalizedText) -> Iterator[Mention]:
+    """Yield named faults, then hints such as "otherwise works" that nothing harmless explains."""
+    yield from find_assertions(text, "faults", "mentions")
+    for hint in find_assertions(text, "faults", "hints"):
+        if not has_assertion(text, "faults", "explanations"):
+            yield hint
+
+
+def _find_remedy_clauses(mention: Mention, topic: str) -> list[NormalizedText]:
     """Return the clauses after mention that report a remedy as done, not as possible or failed."""
     clauses = mention.list_following_clauses()
     if any(map(load_phrase_set("context", "failed_remedies").has_match, clauses)):
         return []
-    remedies = load_phrase_set(file_name, "remedies")
+    remedies = load_phrase_set(topic, "remedies")
     pending_remedies = load_phrase_set("context", "pending_remedies")
     return [
         clause for clause in clauses if remedies.has_match(pending_remedies.mask_matches(clause))
@@ -49,13 +71,3 @@ def _find_parts(clause: NormalizedText) -> set[str]:
     if load_phrase_set("words", "screen").has_match(clause):
         parts.add("screen")
     return {part.removesuffix("s") for part in parts}
-
-
-def _is_about_another_item(mention: Mention, title: str) -> bool:
-    """Recognise a fault that is the reason for the sale, as in "selling as my console died"."""
-    main_item = load_phrase_set("faults", "included_accessories").mask_matches(
-        normalize_text(title)
-    )
-    is_accessory = load_phrase_set("words", "accessory").has_match(main_item)
-    host_device_faults = load_phrase_set("faults", "host_device_faults")
-    return is_accessory and host_device_faults.has_match(mention.build_context())

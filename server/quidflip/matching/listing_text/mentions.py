@@ -27,7 +27,7 @@ class Mention:
     def build_clause(self) -> NormalizedText:
         clause_start = _CLAUSE_BOUNDARY_PATTERN.split(self.before)[-1]
         clause_end = _CLAUSE_BOUNDARY_PATTERN.split(self.after)[0]
-        return NormalizedText(clause_start + self.phrase + clause_end)
+        return NormalizedText(f" ,{clause_start}{self.phrase}{clause_end}, ")
 
     def list_following_clauses(self) -> list[NormalizedText]:
         """Return the clauses up to the end of the next sentence."""
@@ -37,13 +37,13 @@ class Mention:
         ]
 
 
-def find_assertions(text: NormalizedText, file_name: str, list_name: str) -> Iterator[Mention]:
+def find_assertions(text: NormalizedText, topic: str, list_name: str) -> Iterator[Mention]:
     """Yield the mentions of a list's phrases that are not negated, hypothetical or harmless."""
-    phrases = load_phrase_set(file_name, list_name)
+    phrases = load_phrase_set(topic, list_name)
     if not phrases.has_match(text):
         return
-    text = load_phrase_set(file_name, "harmless").mask_matches(text)
-    dismissal_sets = [load_phrase_set(name, "dismissals") for name in ("context", file_name)]
+    text = load_phrase_set(topic, "harmless").mask_matches(text)
+    dismissal_sets = [load_phrase_set(name, "dismissals") for name in ("context", topic)]
     for start, end in set(phrases.find_spans(text)):
         mention = Mention(
             before=text.value[max(start - CONTEXT_LENGTH, 0) : start].rpartition(".")[2],
@@ -55,5 +55,5 @@ def find_assertions(text: NormalizedText, file_name: str, list_name: str) -> Ite
             yield mention
 
 
-def has_assertion(text: NormalizedText, file_name: str, list_name: str) -> bool:
-    return any(find_assertions(text, file_name, list_name))
+def has_assertion(text: NormalizedText, topic: str, list_name: str) -> bool:
+    return any(find_assertions(text, topic, list_name))

@@ -1,4 +1,4 @@
-"""Finds the phrases of phrases/*.toml in normalised text. words.toml explains their syntax."""
+"""Finds the phrases of phrases/ in normalised text. phrases/README.md explains their syntax."""
 
 import re
 import tomllib
@@ -14,6 +14,8 @@ MASK_TOKEN = "_"
 MAX_REPEAT_COUNT = 12
 
 _ANCHOR_PATTERNS = {"^": r"(?<=[,.] )", "$": r"(?=[,.?] )"}
+_GAP_GUARDS = {"~": "!{contrast}", "+": "!{contrast}|{negation}"}
+_ENDINGS_PATTERN = re.compile(r"\((.*?)\)")
 
 
 class Phrase:
@@ -25,14 +27,20 @@ class Phrase:
         """Group 1 is the phrase. The lookahead lets matches share a space and overlap."""
         return re.compile(f" (?=({''.join(map(_compile_term, self._terms))}))")
 
-    def get_trigger_words(self) -> set[str]:
-        """Return words of which a match must contain one. Long words are rarer, so they win."""
-        word_sets = [
-            {max(option.split(), key=len) for option in _expand_options(term)}
+    @cached_property
+    def required_word_sets(self) -> list[frozenset[str]]:
+        """A match contains a word of each set, which is far cheaper to test than the pattern."""
+        return [
+            _find_key_words(term)
             for term in self._terms
-            if term[0] not in "^$~!" and term[-1] not in "?*"
+            if term[0] not in "~+!"
+            and (term == "?" or term[-1] not in "?*")
+            and _ANCHOR_PATTERNS.keys().isdisjoint(_expand_options(term))
         ]
-        return max(word_sets, key=lambda words: (min(map(len, words)), -len(words)))
+
+    def get_trigger_words(self) -> frozenset[str]:
+        """Return the required words to index the phrase by. Long words are rarer, so they win."""
+        return max(self.required_word_sets, key=lambda words: (min(map(len, words)), -len(words)))
 
 
 class PhraseSet:
@@ -47,8 +55,8 @@ class PhraseSet:
         """Yield each match's start and end in text.value, in no particular order."""
         for word in self._trigger_words & text.words:
             for phrase in self._phrases_by_word[word]:
-                for match in phrase.pattern.finditer(text.value):
-                    yield match.span(1)
+                if not any(map(text.words.isdisjoint, phrase.required_word_sets)):
+                    yield from (match.span(1) for match in phrase.pattern.finditer(text.value))
 
     def has_match(self, text: NormalizedText) -> bool:
         return any(self.find_spans(text))
@@ -68,13 +76,18 @@ class PhraseSet:
 
 
 @cache
-def load_phrase_set(file_name: str, list_name: str) -> PhraseSet:
-    return PhraseSet(_read_lists(file_name)[list_name])
+def load_phrase_set(topic: str, list_name: str) -> PhraseSet:
+    return PhraseSet(read_lists(topic)[list_name])
 
 
 @cache
-def _read_lists(file_name: str) -> dict[str, list[str]]:
-    return tomllib.loads((PHRASE_DIRECTORY / f"{file_name}.toml").read_text(encoding="utf-8"))
+def read_lists(topic: str) -> dict[str, list[str]]:
+    """Join the lists of the same name in the files of the directory phrases/<topic>."""
+    lists: dict[str, list[str]] = {}
+    for path in sorted((PHRASE_DIRECTORY / topic).glob("*.toml")):
+        for list_name, sources in tomllib.loads(path.read_text(encoding="utf-8")).items():
+            lists.setdefault(list_name, []).extend(sources)
+    return lists
 
 
 @cache
@@ -82,17 +95,26 @@ def _expand_options(term: str) -> tuple[str, ...]:
     options: list[str] = []
     for option in term.split("|"):
         if option.startswith("{"):
-            options += _expand_options("|".join(_read_lists("words")[option.strip("{}")]))
+            options += _expand_options("|".join(read_lists("words")[option.strip("{}")]))
+        elif match := _ENDINGS_PATTERN.search(option):
+            endings = match[1].split("/") if "/" in match[1] else ["", match[1]]
+            for ending in endings:
+                options += _expand_options(option.replace(match[0], ending, 1))
         else:
             options.append(option.replace("_", " "))
     return tuple(options)
 
 
+@cache
+def _find_key_words(term: str) -> frozenset[str]:
+    return frozenset(max(option.split(), key=len) for option in _expand_options(term))
+
+
 def _compile_term(term: str) -> str:
     if term.startswith("~~"):
         return rf"(?:[^ .]+ ){{0,{term[2:]}}}?"
-    if term.startswith("~"):
-        return rf"(?:{_compile_term('!{contrast}')}[^ ,.]+ ){{0,{term[1:]}}}?"
+    if term[0] in _GAP_GUARDS:
+        return rf"(?:{_compile_term(_GAP_GUARDS[term[0]])}[^ ,.]+ ){{0,{term[1:]}}}?"
     if term.startswith("!"):
         return f"(?!{_compile_term(term[1:])})"
     if len(term) > 1 and term[-1] in "?*":

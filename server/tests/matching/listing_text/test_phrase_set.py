@@ -18,6 +18,9 @@ from quidflip.matching.listing_text.phrase_set import PHRASE_DIRECTORY, Phrase, 
         ("^ sold $", "Sofa (SOLD)", "Sofa sold new"),
         ("fan ~2 noisy", "fan is very noisy", "fan fine, noisy"),
         ("fan ~~2 noisy", "fan fine, noisy", "fan fine. Noisy"),
+        ("fan +2 noisy", "fan is very noisy", "fan is not noisy"),
+        ("fan(s) rattl(e/es)", "fans rattle", "fans rattl"),
+        ("shows e #", "Shows E14", "Shows E1400X"),
         ("does not charge", "Won't charge", "does charge"),
         ("£ # ono", "£1,250.50 ono", "ono"),
     ],
@@ -36,7 +39,7 @@ def test_overlapping_matches_are_masked_together():
 
 
 @pytest.mark.parametrize(
-    "path", sorted(PHRASE_DIRECTORY.glob("*.toml")), ids=lambda path: path.name
+    "path", sorted(PHRASE_DIRECTORY.glob("*/*.toml")), ids=lambda path: path.name
 )
 def test_every_phrase_compiles_and_has_a_trigger_word(path):
     for sources in tomllib.loads(path.read_text(encoding="utf-8")).values():
