@@ -45,6 +45,8 @@ class Matcher:
         product_sales = self._find_product_sales(listing)
         if product_sales.is_product_range:
             return NoMatch(NoMatchReason.NO_PRODUCT)
+        if not product_sales.has_words(listing.unverified_words):
+            return NoMatch(NoMatchReason.TOO_FEW_SALES)
         selection = self._select_version(product_sales, Version.from_title(listing))
         if len(selection.sales) < MIN_SALE_COUNT:
             return NoMatch(NoMatchReason.TOO_FEW_SALES, len(selection.sales))

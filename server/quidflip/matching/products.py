@@ -94,6 +94,7 @@ def build_product_key(title: str) -> str:
         [f"{name}={','.join(sorted(values))}" for name, values in parsed_title.details.items()],
         [product.kind, *sorted(parsed_title.conditions), parsed_title.display_name],
         parsed_title.mentions,
+        sorted(parsed_title.unverified_words),
         sorted(parsed_title.wording.difference(parsed_title.mentions)),
     )
     return "|".join(" ".join(field) for field in fields)

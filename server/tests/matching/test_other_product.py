@@ -58,6 +58,7 @@ def test_other_version_is_not_matched(title, other_title):
     ("title", "other_title"),
     [
         ("Jordan 4 Black Cat", "Jordan 4 Military Black"),
+        ("Black Jordan 4", "Jordan 4 Military Black"),
         ("New Balance 550 white green", "New Balance 550 white red"),
         ("Nike Dunk Low Panda", "Nike Dunk Low Panda GS"),
     ],
@@ -94,6 +95,7 @@ def test_accessory_or_part_is_not_the_product(title, other_title):
         ("Xbox Series S 2TB Seagate", "Xbox Series S console"),
         ("Ping G425 driver, head only", "Ping G425 driver"),
         ("Shroud from RTX 3080", "RTX 3080"),
+        ("Brickcraft LEGO 10294 vitrine", "LEGO 10294 Titanic"),
         ("Snoozeshade for Bugaboo Fox 3", "Bugaboo Fox 3"),
     ],
 )

@@ -9,8 +9,9 @@ from functools import cached_property
 
 from quidflip.matching.comparing.comparison import Relation, compare_products
 from quidflip.matching.comparing.sales import ParsedSale
-from quidflip.matching.comparing.similarity import DescriptionIndex
+from quidflip.matching.comparing.similarity import DescriptionIndex, list_description
 from quidflip.matching.comparing.versions import confirm_by_price
+from quidflip.matching.lexing.lexicon import is_everyday_word
 from quidflip.matching.parsing.offers import OfferKind
 from quidflip.matching.parsing.product_identity import Product
 from quidflip.matching.results import Comparable, ExclusionReason
@@ -75,6 +76,17 @@ class ProductSales:
             default=0,
         )
         return main_count < MIN_MAIN_MODEL_SHARE * counts.total()
+
+    def has_words(self, words: frozenset[str]) -> bool:
+        """Return whether some sale has each of words. Sales with a bare model cannot tell."""
+        return not self._known_words or words <= self._known_words
+
+    @cached_property
+    def _known_words(self) -> frozenset[str]:
+        words = {word for sale in self.sales for word in list_description(sale.title)}
+        if all(map(is_everyday_word, words)):
+            return frozenset()
+        return frozenset(word for sale in self.sales for word in sale.title.mentions)
 
     @cached_property
     def description_index(self) -> DescriptionIndex:

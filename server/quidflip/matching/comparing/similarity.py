@@ -32,7 +32,7 @@ def list_description(title: ParsedTitle) -> Description:
         for value in values
     )
     return tuple(
-        word
+        word if is_everyday_word(word) else word.removesuffix("s")
         for word in title.mentions
         if word not in name
         and word not in product.category.feature_texts
@@ -63,11 +63,12 @@ class DescriptionIndex:
             if score >= MIN_SIMILARITY:
                 scored_sales += [(score, sale) for sale in sales]
         best_scores = sorted((score for score, _ in scored_sales), reverse=True)[:REFERENCE_RANK]
-        return [
+        sales = [
             sale
             for score, sale in scored_sales
             if score >= MIN_RELATIVE_SIMILARITY * best_scores[-1]
         ]
+        return [] if _lacks_common_name(description, sales) else sales
 
     def _build_vector(self, description: Description) -> Vector:
         weights = {
@@ -85,7 +86,15 @@ class DescriptionIndex:
 
 def _calculate_similarity(vector: Vector, other_vector: Vector) -> float:
     shared_words = vector.keys() & other_vector.keys()
-    is_partial = len(shared_words) < min(len(vector), len(other_vector))
+    is_partial = len(shared_words) < len(vector)
     if is_partial and all(map(is_everyday_word, shared_words)):
         return 0.0  # "Black Cat" and "Military Black" share only a colour.
     return math.fsum(vector[word] * other_vector[word] for word in shared_words)
+
+
+def _lacks_common_name(description: Description, sales: list[ParsedSale]) -> bool:
+    """Return whether description is only "black" and every one of sales is a "Black Cat"."""
+    if not sales or not all(map(is_everyday_word, description)):
+        return False
+    common_words = set.intersection(*(set(list_description(sale.title)) for sale in sales))
+    return not all(map(is_everyday_word, common_words))

@@ -4,12 +4,16 @@ Such a word may be an edition ("V8 Animal") or an accessory that no file lists (
 armband"). Where the rest of the title shows that the name is complete, it is only description.
 """
 
+from itertools import takewhile
+
 from quidflip.matching.lexing.terms import Role, Term, Terms, get_term
 from quidflip.matching.parsing.details import is_option
 from quidflip.matching.parsing.model_codes import is_specific_code
 from quidflip.matching.parsing.offers import Offer
 
 MIN_TRAILING_WORD_LENGTH = 4
+
+_BOUNDARY_ROLES = frozenset({Role.FILLER, Role.SEPARATOR})
 
 
 def read_edition(model: Term, suffix_words: Terms, offer: Offer) -> Terms:
@@ -35,6 +39,22 @@ def read_trailing_word(offer: Offer) -> Terms:
     is_known = is_option(word, offer.category_name) or word.text in offer.category.variant_texts
     is_word = word.role is Role.WORD and len(word.text) >= MIN_TRAILING_WORD_LENGTH
     return (word,) if is_word and not is_known else ()
+
+
+def list_unverified_words(offer: Offer) -> frozenset[str]:
+    """Return the unknown words beside a name, unless the title describes the item itself."""
+    terms = offer.subject
+    if offer.category.is_colour_significant or any(map(offer.is_item_evidence, terms)):
+        return frozenset()
+    start = next((index for index, term in enumerate(terms) if term.role not in _BOUNDARY_ROLES), 0)
+    phrase = takewhile(lambda term: term.role not in _BOUNDARY_ROLES, terms[start:])
+    return frozenset(
+        term.text
+        for term in phrase
+        if term.role is Role.WORD
+        and len(term.text) > 2
+        and not is_option(term, offer.category_name)
+    )
 
 
 def is_complete_name(model: Term | None, offer: Offer) -> bool:

@@ -119,7 +119,7 @@ def _take_run(terms: Terms) -> Terms:
 def _read_models(terms: Terms, index: int, offer: Offer) -> Terms:
     """Return the model at index with the generation that follows it, as in "5D Mark III"."""
     model, later_terms = terms[index], terms[index + 1 :]
-    if offer.category.is_component:
+    if offer.category.is_component or offer.category.model_pattern:
         return (model,)
     if (
         model.role is Role.CODE

@@ -9,6 +9,7 @@ from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE
 from quidflip.matching.lexing.terms import FILLER, MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
 from quidflip.matching.lexing.vocabulary_files import ACCESSORY_CATEGORY, UNKNOWN_CATEGORY
 from quidflip.matching.parsing.details import Details, is_option, read_details
+from quidflip.matching.parsing.editions import list_unverified_words
 from quidflip.matching.parsing.names import Name, read_name
 from quidflip.matching.parsing.offers import Offer, OfferKind
 from quidflip.matching.parsing.product_identity import Product, build_product, select_makers
@@ -32,6 +33,7 @@ class ParsedTitle(NamedTuple):
     conditions: frozenset[Role]
     category: str
     display_name: str
+    unverified_words: frozenset[str]  # They may name an accessory, unless a sale has them too.
     mentions: tuple[str, ...]  # Every word about the subject, whether or not it is in the name.
     wording: frozenset[str] = frozenset()  # mentions, with the sales talk and the extras.
 
@@ -59,6 +61,7 @@ def _parse_terms(terms: Terms) -> ParsedTitle:
         conditions=_list_conditions(terms),
         category=_get_category(product),
         display_name=_build_display_name(offer, name, details),
+        unverified_words=list_unverified_words(offer),
         mentions=tuple(dict.fromkeys(mentions)),
     )
 
