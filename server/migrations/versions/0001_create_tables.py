@@ -413,6 +413,7 @@ def upgrade() -> None:
         sa.Column("lower_quartile_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("upper_quartile_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("sold_sample_count", sa.Integer(), nullable=False),
+        sa.Column("sold_sample_days", sa.Integer(), nullable=False),
         sa.Column("exclusion_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("final_value_rate", sa.Numeric(precision=5, scale=4), nullable=False),
         sa.Column("per_order_fee_gbp", sa.Numeric(precision=12, scale=2), nullable=False),
