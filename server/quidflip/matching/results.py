@@ -47,6 +47,8 @@ class Match:
     lower_quartile_gbp: Decimal
     upper_quartile_gbp: Decimal
     exclusion_counts: Mapping[ExclusionReason, int]
+    # The days that comparables were drawn from, when fewer than the whole window were read.
+    sample_days: int | None = None
 
 
 @dataclass(frozen=True, slots=True)

@@ -7,6 +7,7 @@ from enum import StrEnum
 
 from quidflip.matching.listing_text import is_not_for_sale, is_placeholder_price
 from quidflip.matching.results import Match
+from quidflip.valuation.comparable_finder import SALE_WINDOW_DAYS
 from quidflip.valuation.issues import Issue, find_price_issues, find_text_issues
 from quidflip.valuation.models import ValuationBase
 from quidflip.valuation.profit import (
@@ -72,6 +73,7 @@ def calculate_valuation(
         lower_quartile_gbp=match.lower_quartile_gbp,
         upper_quartile_gbp=match.upper_quartile_gbp,
         sold_sample_count=len(match.comparables),
+        sold_sample_days=match.sample_days or SALE_WINDOW_DAYS,
         exclusion_counts=dict(sorted(match.exclusion_counts.items())),
         final_value_rate=costs.final_value_rate,
         per_order_fee_gbp=costs.per_order_fee_gbp,

@@ -1,5 +1,6 @@
 """Finds a title's comparables among the stored sales."""
 
+from dataclasses import replace
 from datetime import date, timedelta
 
 from sqlalchemy import bindparam, select
@@ -33,10 +34,15 @@ class ComparableFinder:
     def __init__(self, session: Session, today: date) -> None:
         self._session = session
         self._window_start = today - timedelta(days=SALE_WINDOW_DAYS)
+        self._today = today
+        self._sample_days: int | None = None
         self._matcher = Matcher(self._load_sales)
 
     def find_comparables(self, title: str) -> Match | NoMatch:
-        return self._matcher.match_title(title)
+        result = self._matcher.match_title(title)
+        if isinstance(result, NoMatch) or self._sample_days is None:
+            return result
+        return replace(result, sample_days=self._sample_days)
 
     def suggest_words(self, title: str) -> tuple[str, ...]:
         """Return words that would narrow a title without a match to a product with sales."""
@@ -48,7 +54,10 @@ class ComparableFinder:
             "window_start": self._window_start,
             "row_count": MAX_CANDIDATE_COUNT,
         }
-        rows = self._session.connection().execute(_SELECT_CANDIDATES, parameters)
+        rows = self._session.connection().execute(_SELECT_CANDIDATES, parameters).all()
+        # The matcher holds one set of sales at a time, so this describes its latest result.
+        is_truncated = len(rows) == MAX_CANDIDATE_COUNT
+        self._sample_days = max(1, (self._today - rows[-1].sold_at).days) if is_truncated else None
         return [
             parse_sale(Comparable(sale_id, title, price_gbp, sold_at), condition)
             for sale_id, title, price_gbp, sold_at, condition in rows

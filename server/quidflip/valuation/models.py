@@ -56,6 +56,7 @@ class ValuationBase(SQLModel):
     lower_quartile_gbp: Decimal = Field(max_digits=12, decimal_places=2)
     upper_quartile_gbp: Decimal = Field(max_digits=12, decimal_places=2)
     sold_sample_count: int
+    sold_sample_days: int
     exclusion_counts: dict[str, int] = Field(sa_column=Column(JSONB, nullable=False))
 
     final_value_rate: Decimal = Field(max_digits=5, decimal_places=4)

@@ -3,7 +3,6 @@
 from datetime import date
 from decimal import Decimal
 
-from quidflip.valuation.comparable_finder import SALE_WINDOW_DAYS
 from quidflip.valuation.models import ValuationBase
 from quidflip.valuation.profit import SellingCosts, calculate_profit, round_to_tenth
 from quidflip.valuation.schemas import (
@@ -17,7 +16,7 @@ from quidflip.valuation.schemas import (
 )
 from quidflip.valuation.score import calculate_score
 
-SALE_WINDOW_WEEKS = Decimal(SALE_WINDOW_DAYS) / 7
+DAYS_PER_WEEK = Decimal(7)
 
 _WITHHELD_FIGURES = dict.fromkeys(LockableFigures.model_fields)
 
@@ -50,7 +49,9 @@ def build_valuation_response(
         sold_sample_count=valuation.sold_sample_count,
         sold_comparables=evidence.sold_comparables if evidence else None,
         sale_history=evidence.sale_history if evidence else None,
-        sales_per_week=round_to_tenth(valuation.sold_sample_count / SALE_WINDOW_WEEKS),
+        sales_per_week=round_to_tenth(
+            valuation.sold_sample_count * DAYS_PER_WEEK / valuation.sold_sample_days
+        ),
         exclusions=[
             Exclusion(reason=reason, count=count)
             for reason, count in sorted(

@@ -24,6 +24,7 @@ def build_response():
         asking="100",
         median="200",
         sale_count=20,
+        sample_days=None,
         age_days=0,
         distance_miles=0,
         exclusion_counts=None,
@@ -42,6 +43,7 @@ def build_response():
             lower_quartile_gbp=median_gbp - 20,
             upper_quartile_gbp=median_gbp + 50,
             exclusion_counts=exclusion_counts or {},
+            sample_days=sample_days,
         )
         posted_at = START_TIME - timedelta(days=age_days)
         item = Item("iPhone 12", Decimal(asking), posted_at, **item_fields)

@@ -40,6 +40,13 @@ def test_newest_sales_are_read_when_there_are_too_many(session, monkeypatch):
     assert find_ages_days(session) == [1, 2, 3]
 
 
+def test_truncated_sample_reports_the_days_that_it_covers(session, monkeypatch):
+    monkeypatch.setattr(comparable_finder, "MAX_CANDIDATE_COUNT", 3)
+    store_sales(session, [2, 4, 6, 8])
+
+    assert ComparableFinder(session, TODAY).find_comparables("PS5 disc").sample_days == 6
+
+
 def test_stored_condition_excludes_a_sale(session):
     store_sales(session, [1, 2, 3])
     store_sales(session, [4], condition="For parts or not working")

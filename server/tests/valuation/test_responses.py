@@ -18,6 +18,10 @@ def test_sales_per_week_spreads_the_sales_over_90_days(build_response):
     assert build_response(sale_count=45).sales_per_week == 3.5
 
 
+def test_sales_per_week_uses_the_days_of_a_truncated_sample(build_response):
+    assert build_response(sale_count=20, sample_days=28).sales_per_week == 5
+
+
 def test_exclusions_are_listed_largest_first(build_response):
     exclusions = build_response(exclusion_counts={"box_only": 1, "faulty": 4}).exclusions
 

@@ -173,8 +173,9 @@ def _select_cheapest(dimension: str, sales: list[ParsedSale]) -> list[ParsedSale
     if groups.keys() == {_KIT}:
         return []
     medians = {values: calculate_median_log_price(group) for values, group in groups.items()}
+    # Sales that state nothing may be of any version, so they need a wider gap to rule one out.
     limits = [
-        medians[values] + LOG_PRICE_TOLERANCE
+        medians[values] + (LOG_PRICE_TOLERANCE if values else SMALL_GROUP_TOLERANCE)
         for values in groups
         if len(groups[values]) >= MIN_SALE_COUNT
     ]
