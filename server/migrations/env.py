@@ -3,10 +3,10 @@ from pathlib import Path
 
 from alembic import context
 from sqlalchemy import Connection
-from sqlmodel import SQLModel
+from sqlmodel import Session, SQLModel
 
 import quidflip
-from quidflip.database import create_database_engine
+from quidflip.database import acquire_advisory_lock, create_database_engine
 from quidflip.settings import DatabaseSettings
 
 for models_path in Path(quidflip.__file__).parent.glob("*/models.py"):
@@ -23,6 +23,9 @@ def run_migrations(connection: Connection) -> None:
         connection, target_metadata=SQLModel.metadata, include_name=is_application_object
     )
     with context.begin_transaction():
+        # Several hosts may run the migrations at once during a deployment.
+        with Session(connection) as session:
+            acquire_advisory_lock(session, "migrations")
         context.run_migrations()
 
 

@@ -21,6 +21,13 @@ def database_url():
     drop_database(database_name)
 
 
+@pytest.fixture
+def empty_database_url():
+    database_name = f"quidflip_test_empty_{os.getpid()}"
+    yield create_database(database_name)
+    drop_database(database_name)
+
+
 @pytest.fixture(scope="session")
 def migrated_engine(database_url):
     engine = create_database_engine(database_url)
