@@ -54,25 +54,24 @@ PERIODIC_TASKS = (
     PeriodicTask("prune_rows", tasks.prune_rows, "30 * * * *"),
     PeriodicTask("prune_jobs", tasks.prune_jobs, "30 * * * *"),
 )
+CONCURRENCY_BY_QUEUE = {
+    Queue.URGENT_REFRESH: 4,
+    Queue.ROUTINE_REFRESH: 2,
+    Queue.VALUATION: 1,
+    # One slot for each, so that no periodic task waits for another.
+    Queue.PERIODIC: len(PERIODIC_TASKS),
+}
 
 
-def create_job_app(runtime: WorkerRuntime) -> App:
+def create_job_app(database_url: str) -> App:
     app = App(
         connector=PsycopgConnector(
-            conninfo=runtime.settings.database_url,
+            conninfo=database_url,
             kwargs=CONNECTION_PARAMETERS,
             min_size=1,
             max_size=QUEUE_POOL_SIZE,
         ),
         periodic_defaults={"max_delay": MAX_PERIODIC_DELAY_SECONDS},
-        worker_defaults={
-            "additional_context": {RUNTIME_CONTEXT_KEY: runtime},
-            "delete_jobs": "successful",
-            "install_signal_handlers": False,
-            "shutdown_graceful_timeout": SHUTDOWN_TIMEOUT_SECONDS,
-            "stalled_worker_timeout": tasks.STALLED_WORKER_TIMEOUT_SECONDS,
-            "worker_middleware": [_stop_worker_on_lost_status],
-        },
     )
     app.task(name=REFRESH_SCOPE_TASK, pass_context=True, retry=RETRY_STRATEGY)(tasks.refresh_scope)
     for periodic_task in PERIODIC_TASKS:
@@ -88,6 +87,21 @@ def create_job_app(runtime: WorkerRuntime) -> App:
     return app
 
 
+def create_queue_worker(app: App, runtime: WorkerRuntime, queue: Queue) -> Worker:
+    return Worker(
+        app,
+        name=queue.value,
+        queues=[queue.value],
+        concurrency=CONCURRENCY_BY_QUEUE[queue],
+        additional_context={RUNTIME_CONTEXT_KEY: runtime},
+        delete_jobs="successful",
+        install_signal_handlers=False,
+        shutdown_graceful_timeout=SHUTDOWN_TIMEOUT_SECONDS,
+        stalled_worker_timeout=tasks.STALLED_WORKER_TIMEOUT_SECONDS,
+        worker_middleware=[_stop_worker_on_lost_status],
+    )
+
+
 async def _stop_worker_on_lost_status(
     call_next: Callable[[], Awaitable[object]], _context: JobContext, worker: Worker
 ) -> object:
@@ -95,11 +109,10 @@ async def _stop_worker_on_lost_status(
 
     Otherwise the job would stay running, and hold its lock, for as long as the worker lives.
     """
-    stop_worker: Callable[[], None] = worker.stop
 
     def handle_job_end(job_task: asyncio.Task[object]) -> None:
         if not job_task.cancelled() and job_task.exception():
-            stop_worker()
+            worker.stop()
 
     if current_task := asyncio.current_task():
         current_task.add_done_callback(handle_job_end)

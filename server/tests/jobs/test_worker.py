@@ -1,18 +1,30 @@
 import asyncio
 from contextlib import suppress
+from threading import Event
 
+import pytest
+from procrastinate import PsycopgConnector
 from procrastinate.exceptions import ConnectorException
 from procrastinate.manager import JobManager
 from sqlmodel import text
 from typer.testing import CliRunner
 
-from quidflip import worker
 from quidflip.cli import app as cli_app
 from quidflip.jobs.registry import PERIODIC_TASKS
+from quidflip.worker import run_worker_async
 from tests.factories.accounts import create_auth_headers, create_subscriber, create_user
 from tests.factories.searches import create_search
 from tests.support.feed_server import build_feed_listing
 from tests.support.workers import run_worker_thread, wait_until
+
+
+def count_registered_workers(session):
+    return session.scalar(text("SELECT count(*) FROM procrastinate_workers"))
+
+
+def count_finished_tasks(session):
+    task_names = "SELECT DISTINCT task_name FROM procrastinate_periodic_defers WHERE job_id IS NULL"
+    return len(session.exec(text(task_names)).all())
 
 
 def test_two_workers_fill_a_new_area_with_one_request(feed, client, session, settings, adapters):
@@ -43,14 +55,8 @@ def test_feed_listing_is_emailed_without_a_request(
 
 
 def test_every_periodic_task_succeeds_at_start_up(session, settings, adapters, caplog):
-    def count_finished_tasks():
-        finished_tasks = (
-            "SELECT DISTINCT task_name FROM procrastinate_periodic_defers WHERE job_id IS NULL"
-        )
-        return len(session.exec(text(finished_tasks)).all())
-
     with run_worker_thread(settings, adapters):
-        wait_until(lambda: count_finished_tasks() == len(PERIODIC_TASKS))
+        wait_until(lambda: count_finished_tasks(session) == len(PERIODIC_TASKS))
 
     assert [record.message for record in caplog.records if record.levelname != "INFO"] == []
 
@@ -76,21 +82,38 @@ def test_job_whose_outcome_was_not_stored_releases_its_lock(
         assert wait_until(is_job_finished)
 
 
-def test_worker_stops_when_its_first_cancellation_is_lost(engine, settings, adapters, monkeypatch):
-    registration_states = []
+@pytest.mark.parametrize(
+    ("target", "method_name"), [(PsycopgConnector, "open_async"), (JobManager, "register_worker")]
+)
+def test_worker_stops_when_start_up_loses_its_cancellation(
+    session, settings, adapters, monkeypatch, target, method_name
+):
+    original_method, waiting_event = getattr(target, method_name), Event()
 
-    async def ignore_first_cancellation(_job_manager):
-        registration_states.append("waiting")
+    async def ignore_cancellation(*arguments, **options):
+        waiting_event.set()
         with suppress(asyncio.CancelledError):
-            await asyncio.sleep(60)
-        await asyncio.sleep(60)
-        raise AssertionError("the cancellation was not repeated")
+            await asyncio.Future()
+        return await original_method(*arguments, **options)
 
-    monkeypatch.setattr(JobManager, "register_worker", ignore_first_cancellation)
-    monkeypatch.setattr(worker, "CANCELLATION_INTERVAL_SECONDS", 0.5)
+    monkeypatch.setattr(target, method_name, ignore_cancellation)
 
     with run_worker_thread(settings, adapters):
-        assert wait_until(lambda: registration_states)
+        wait_until(waiting_event.is_set)
+
+    assert count_registered_workers(session) == 0
+
+
+def test_repeated_cancellation_does_not_interrupt_the_shutdown(session, settings, adapters):
+    async def cancel_until_stopped():
+        worker_task = asyncio.create_task(run_worker_async(settings, adapters))
+        await asyncio.to_thread(wait_until, lambda: count_finished_tasks(session))
+        while worker_task.cancel():
+            await asyncio.sleep(0.001)
+
+    asyncio.run(cancel_until_stopped())
+
+    assert count_registered_workers(session) == 0
 
 
 def test_invalid_feed_address_is_reported_in_one_line(database_url):
