@@ -50,5 +50,7 @@ def set_location(
 
 
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
-def delete_account(user: CurrentUser, session: DatabaseSession, settings: AppSettings) -> None:
-    delete_user(session, user, settings.secret_key)
+def delete_account(
+    user: CurrentUser, session: DatabaseSession, settings: AppSettings, now: RequestTime
+) -> None:
+    delete_user(session, user, settings.secret_key, now)

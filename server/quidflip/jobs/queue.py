@@ -1,12 +1,13 @@
 """Defers jobs by name inside the caller's transaction, so a job exists only if its data does."""
 
+from collections.abc import Iterable
 from contextlib import suppress
 from enum import StrEnum
 from uuid import UUID
 
 from procrastinate import App, SyncPsycopgConnector
 from procrastinate.exceptions import AlreadyEnqueued
-from sqlmodel import Session
+from sqlmodel import Session, text
 
 REFRESH_SCOPE_TASK = "refresh_scope"
 SEND_ALERTS_TASK = "send_alerts"
@@ -23,19 +24,32 @@ class Queue(StrEnum):
 
 # This app is never opened: every job is inserted through the caller's connection.
 _producer = App(connector=SyncPsycopgConnector())
+_DELETE_JOBS_STATEMENT = text(
+    "DELETE FROM procrastinate_jobs WHERE lock = ANY(:locks) AND status <> 'doing'"
+)
 
 
 def defer_refresh(
     session: Session, scope_id: UUID, queue: Queue, *, priority: int = 0, is_poll: bool = False
 ) -> None:
-    lock = f"{REFRESH_SCOPE_TASK}:{scope_id}"
+    lock = _build_refresh_lock(scope_id)
     _defer_job(
         session, REFRESH_SCOPE_TASK, queue, lock, priority, scope_id=str(scope_id), is_poll=is_poll
     )
 
 
+def delete_refresh_jobs(session: Session, scope_ids: Iterable[UUID]) -> None:
+    """Delete the scopes' waiting and failed jobs. Its worker deletes a running one."""
+    if locks := list(map(_build_refresh_lock, scope_ids)):
+        session.connection().execute(_DELETE_JOBS_STATEMENT, {"locks": locks})
+
+
 def defer_alerts(session: Session) -> None:
     _defer_job(session, SEND_ALERTS_TASK, Queue.PERIODIC, SEND_ALERTS_TASK)
+
+
+def _build_refresh_lock(scope_id: UUID) -> str:
+    return f"{REFRESH_SCOPE_TASK}:{scope_id}"
 
 
 def _defer_job(

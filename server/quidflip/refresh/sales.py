@@ -7,10 +7,11 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from itertools import chain
 
-from sqlalchemy import exists
+from sqlalchemy import ColumnElement, exists
 from sqlmodel import Session, col, delete, select
 
 from quidflip.bulk import build_bulk_insert, is_any_of
+from quidflip.clock import get_london_date
 from quidflip.marketplace.models import Listing
 from quidflip.marketplace.records import SaleRecord
 from quidflip.marketplace.service import MAX_KEY_LENGTH, mark_listings_outdated, upsert_sales
@@ -71,7 +72,9 @@ def fetch_sales_for_queries(
         apply_retry_after(session, SourceName.SALES, error, now)
     failed_queries = claimed_queries - result.sales_by_query.keys()
     session.exec(delete(SalesFetch).where(is_any_of(SalesFetch.query, failed_queries)))
-    upsert_sales(session, chain.from_iterable(result.sales_by_query.values()))
+    today = get_london_date(now)
+    sales = chain.from_iterable(result.sales_by_query.values())
+    upsert_sales(session, (sale for sale in sales if sale.sold_at <= today))
     mark_listings_outdated(session, is_any_of(Listing.sold_query, result.sales_by_query))
     return failed_queries
 
@@ -92,12 +95,17 @@ def list_stale_queries(session: Session, now: datetime, limit: int) -> Sequence[
 
 
 def prune_sales_fetches(session: Session, now: datetime) -> None:
-    stale_queries = (
-        select(SalesFetch.query)
-        .where(SalesFetch.fetched_at <= now - MAX_SALES_AGE)
-        .with_for_update(skip_locked=True)
-    )
-    session.exec(delete(SalesFetch).where(col(SalesFetch.query).in_(stale_queries)))
+    _delete_fetches(session, col(SalesFetch.fetched_at) <= now - MAX_SALES_AGE)
+
+
+def delete_check_fetches(session: Session) -> None:
+    """Delete the queries that no listing has, which include those made from checked titles."""
+    _delete_fetches(session, ~exists().where(col(Listing.sold_query) == SalesFetch.query))
+
+
+def _delete_fetches(session: Session, condition: ColumnElement[bool]) -> None:
+    queries = select(SalesFetch.query).where(condition).with_for_update(skip_locked=True)
+    session.exec(delete(SalesFetch).where(col(SalesFetch.query).in_(queries)))
 
 
 def _claim_queries(session: Session, queries: Collection[str], now: datetime) -> set[str]:

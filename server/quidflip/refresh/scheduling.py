@@ -2,25 +2,18 @@
 
 from datetime import datetime, timedelta
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session
 
-from quidflip.accounts.models import User
-from quidflip.bulk import is_any_of
-from quidflip.entitlements.models import Entitlement
-from quidflip.entitlements.service import build_subscriber_condition
 from quidflip.jobs.queue import Queue, defer_refresh
-from quidflip.marketplace.service import LISTING_LIFETIME
 from quidflip.refresh.models import RefreshScope, SourceName
 from quidflip.refresh.pauses import is_source_paused
-from quidflip.refresh.scopes import ScopeKey, build_scope_keys
-from quidflip.refresh.service import FIRST_REFRESH_TIMEOUT, register_scopes
+from quidflip.refresh.service import register_scopes
 from quidflip.refresh.settings import RefreshSettings
-from quidflip.searches.models import SavedSearch
+from quidflip.refresh.usage import delete_unused_scopes, load_active_areas, load_search_scope_keys
 
 SCHEDULING_INTERVAL_SECONDS = 5
 # Without it, a run that comes a moment early would postpone the refresh to the next run.
 SCHEDULING_TOLERANCE = timedelta(seconds=SCHEDULING_INTERVAL_SECONDS / 2)
-AREA_ACTIVE_DURATION = timedelta(days=7)
 RETRY_DELAYS_SECONDS = (10, 30, 60, 120, 300)
 
 
@@ -29,9 +22,9 @@ def schedule_refreshes(session: Session, settings: RefreshSettings, now: datetim
 
     Commits after each scope, because deck requests and running refreshes wait for its row lock.
     """
-    search_keys, alert_keys = _load_search_scope_keys(session, now)
-    _delete_unused_scopes(session, search_keys, now)
-    scopes = [*register_scopes(session, search_keys, now), *_load_active_areas(session, now)]
+    search_keys, alert_keys = load_search_scope_keys(session, now)
+    delete_unused_scopes(session, search_keys, now)
+    scopes = [*register_scopes(session, search_keys, now), *load_active_areas(session, now)]
     session.commit()
     if is_source_paused(session, SourceName.LISTINGS, now):
         return
@@ -59,45 +52,3 @@ def _get_interval(scope: RefreshScope, has_alerts: bool, settings: RefreshSettin
         delay_index = min(scope.failure_count, len(RETRY_DELAYS_SECONDS)) - 1
         return timedelta(seconds=RETRY_DELAYS_SECONDS[delay_index])
     return settings.alert_poll_interval if has_alerts else settings.refresh_interval
-
-
-def _load_search_scope_keys(session: Session, now: datetime) -> tuple[set[ScopeKey], set[ScopeKey]]:
-    """Return the scopes of every subscriber's searches, and those among them that have alerts."""
-    rows = session.exec(
-        select(SavedSearch, User.home_lat, User.home_lng)
-        .join(User, col(User.id) == SavedSearch.user_id)
-        .join(Entitlement)
-        .where(build_subscriber_condition(now))
-    )
-    search_keys: set[ScopeKey] = set()
-    alert_keys: set[ScopeKey] = set()
-    for search, lat, lng in rows:
-        if lat is None or lng is None:
-            continue
-        keys = build_scope_keys(lat, lng, search.radius_miles, search.query)
-        search_keys |= keys
-        if search.alerts_enabled_at is not None:
-            alert_keys |= keys
-    return search_keys, alert_keys
-
-
-def _load_active_areas(session: Session, now: datetime) -> list[RefreshScope]:
-    areas = select(RefreshScope).where(
-        col(RefreshScope.query).is_(None), RefreshScope.requested_at > now - AREA_ACTIVE_DURATION
-    )
-    return list(session.exec(areas))
-
-
-def _delete_unused_scopes(session: Session, search_keys: set[ScopeKey], now: datetime) -> None:
-    query, requested_at = col(RefreshScope.query), col(RefreshScope.requested_at)
-    # An inactive area keeps its last result while those listings live, to expire them on return.
-    is_unused_area = query.is_(None) & (
-        requested_at < now - AREA_ACTIVE_DURATION - LISTING_LIFETIME
-    )
-    # The age condition spares the scope of a search created after search_keys was read.
-    is_unused_search = (
-        query.is_not(None)
-        & ~is_any_of(RefreshScope.id, [key.id for key in search_keys])
-        & (requested_at < now - FIRST_REFRESH_TIMEOUT)
-    )
-    session.exec(delete(RefreshScope).where(is_unused_area | is_unused_search))

@@ -14,7 +14,10 @@ def dump_rows(engine):
 
 
 def find_rows(engine, *values):
-    return {row for row in dump_rows(engine) if any(value in row[1] for value in values)}
+    """Return the rows that hold one of values in any letter case."""
+    return {
+        row for row in dump_rows(engine) if any(value.lower() in row[1].lower() for value in values)
+    }
 
 
 def collect_output(response, messages):

@@ -2,14 +2,14 @@ from uuid import UUID
 
 import pytest
 from sqlalchemy import inspect
+from sqlmodel import select
 
 from quidflip.accounts.deletion import delete_user
 from quidflip.auth.dependencies import SessionToken, get_current_user
 from quidflip.auth.hashing import calculate_hmac
 from quidflip.dependencies import DatabaseSession, RequestTime
-from quidflip.refresh.scheduling import schedule_refreshes
-from quidflip.refresh.settings import RefreshSettings
-from tests.api.activity import POSTCODE, PRIVATE_VALUES
+from quidflip.refresh.models import RefreshScope
+from tests.api.activity import POSTCODE, PRIVATE_VALUES, SEARCH_QUERY
 from tests.api.inspection import dump_rows, find_rows
 from tests.api.operations import (
     OPERATION_IDS,
@@ -18,6 +18,7 @@ from tests.api.operations import (
     send_request,
 )
 from tests.factories.accounts import create_auth_headers, create_subscriber
+from tests.factories.searches import create_search
 from tests.support.concurrency import run_concurrently
 from tests.support.sign_in import sign_in
 
@@ -54,15 +55,28 @@ def test_no_row_identifies_a_deleted_user(client, engine, settings, activity):
     assert find_rows(engine, *identifiers) == set()
 
 
-def test_nothing_typed_remains_after_the_next_scheduling_run(
-    client, engine, session, clock, activity
-):
+def test_nothing_that_the_user_typed_remains(client, engine, activity):
     delete_account(client, activity)
 
-    schedule_refreshes(session, RefreshSettings(), clock.now)
-    session.commit()
-
     assert find_rows(engine, *PRIVATE_VALUES) == set()
+
+
+def test_no_job_remains_for_the_users_search(client, engine, session, activity):
+    scope_ids = session.exec(select(RefreshScope.id).where(RefreshScope.query.is_not(None))).all()
+    scope_id_texts = list(map(str, scope_ids))
+    assert "procrastinate_jobs" in dict(find_rows(engine, *scope_id_texts))
+
+    delete_account(client, activity)
+
+    assert find_rows(engine, *scope_id_texts) == set()
+
+
+def test_scope_of_a_neighbours_equal_search_remains(client, engine, session, activity):
+    create_search(session, create_subscriber(session), query=SEARCH_QUERY)
+
+    delete_account(client, activity)
+
+    assert "refresh_scope" in dict(find_rows(engine, SEARCH_QUERY))
 
 
 def test_transaction_ids_stay_unlinked(client, engine, activity):
@@ -108,7 +122,7 @@ def test_deletion_just_after_authentication_causes_no_server_error(
 ):
     def authenticate_then_delete(token: SessionToken, database: DatabaseSession, now: RequestTime):
         user = get_current_user(token, database, now)
-        delete_user(session, user, settings.secret_key)
+        delete_user(session, user, settings.secret_key, now)
         session.commit()
         return user
 

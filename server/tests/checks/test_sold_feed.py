@@ -1,8 +1,10 @@
 from dataclasses import replace
 
 import pytest
+from sqlmodel import select
 
 from quidflip.marketplace.sources import SourceError
+from quidflip.refresh.models import SalesFetch
 from tests.factories.accounts import create_auth_headers, create_subscriber
 from tests.factories.marketplace import REFERENCE_TITLE, build_sale_records, create_sales
 from tests.fakes.sources import FakeSoldSource
@@ -20,8 +22,12 @@ def adapters(adapters, sold_source):
 
 
 @pytest.fixture
-def post_check(client, session):
-    headers = create_auth_headers(session, create_subscriber(session))
+def headers(session):
+    return create_auth_headers(session, create_subscriber(session))
+
+
+@pytest.fixture
+def post_check(client, headers):
     body = {"title": REFERENCE_TITLE, "askingGBP": 100}
     return lambda: client.post("/checks", json=body, headers=headers)
 
@@ -48,3 +54,11 @@ def test_failed_feed_is_not_reported_as_too_few_sales(post_check, sold_source):
     sold_source.error = SourceError("feed refused the request")
 
     assert get_error(post_check()) == (503, "sold_prices_unavailable")
+
+
+def test_account_deletion_removes_the_checked_query(client, session, headers, post_check):
+    post_check().raise_for_status()
+
+    client.delete("/account", headers=headers)
+
+    assert session.exec(select(SalesFetch)).all() == []

@@ -1,6 +1,10 @@
+from datetime import timedelta
+
 import pytest
+from sqlmodel import select
 from werkzeug import Response
 
+from quidflip.marketplace.models import Sale
 from quidflip.refresh.sales import fetch_stale_sales
 from tests.factories.marketplace import REFERENCE_TITLE
 from tests.support.feed_server import build_feed_listing
@@ -31,6 +35,18 @@ def test_product_is_fetched_once_in_24_hours(feed, fetch_sales, clock):
     clock.advance_time(minutes=1)
     fetch_sales()
     assert feed.count_requests("/sales") == 2
+
+
+def test_sale_dated_in_the_future_is_not_stored(feed, session, clock, fetch_sales):
+    today = clock.now.date()
+    feed.sales = [
+        {"title": REFERENCE_TITLE, "priceGBP": 200, "soldAt": str(sold_at)}
+        for sold_at in (today, today + timedelta(days=1))
+    ]
+
+    fetch_sales()
+
+    assert session.exec(select(Sale.sold_at)).all() == [today]
 
 
 def test_product_without_sales_is_not_fetched_again(feed, fetch_sales):

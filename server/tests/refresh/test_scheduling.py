@@ -86,11 +86,11 @@ def test_expired_subscribers_search_is_not_refreshed(session, clock, run_refresh
     assert schedule_jobs(minutes=15) == []
 
 
-def test_deleted_accounts_query_is_deleted(client, session, run_refresh, schedule_jobs):
+def test_scope_of_a_deleted_search_is_deleted(client, session, run_refresh, schedule_jobs):
     user = create_subscriber(session)
-    create_search(session, user)
+    search = create_search(session, user)
     run_refresh("iphone")
-    client.delete("/account", headers=create_auth_headers(session, user))
+    client.delete(f"/searches/{search.id}", headers=create_auth_headers(session, user))
 
     schedule_jobs(minutes=1)
 
