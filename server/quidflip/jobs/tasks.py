@@ -13,6 +13,8 @@ from quidflip.auth.pruning import prune_auth_records
 from quidflip.jobs.runtime import get_runtime, raise_if_aborted
 from quidflip.refresh import scheduling
 from quidflip.refresh.ingestion import ScopeRefresher
+from quidflip.refresh.models import SourceName
+from quidflip.refresh.pauses import is_source_paused
 from quidflip.refresh.removals import confirm_saved_listing, list_unconfirmed_listing_ids
 from quidflip.refresh.sales import fetch_sales_for_queries, list_stale_queries, prune_sales_fetches
 from quidflip.searches.summaries import list_searches, list_searching_subscriber_ids
@@ -80,6 +82,8 @@ def confirm_saved_listings(context: JobContext, timestamp: int) -> None:
         return
     with runtime.open_session() as session:
         for listing_id in list_unconfirmed_listing_ids(session, clock(), MAX_CONFIRMATIONS_PER_JOB):
+            if is_source_paused(session, SourceName.LISTINGS, clock()):
+                return
             confirm_saved_listing(session, source, listing_id, clock())
             session.commit()
             raise_if_aborted(context)

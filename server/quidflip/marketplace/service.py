@@ -22,10 +22,13 @@ EXPIRY_UPDATE_INTERVAL = timedelta(hours=1)
 MAX_KEY_LENGTH = 400
 
 
-def upsert_listings(session: Session, records: Iterable[ListingRecord], now: datetime) -> list[str]:
+def upsert_listings(
+    session: Session, records: Iterable[ListingRecord], now: datetime, *, renews_expiry: bool = True
+) -> list[str]:
     """Store records and return the IDs of the new and changed listings, which need a valuation.
 
     A changed listing leaves the deck until it is valued, because its card is no longer right.
+    Without renews_expiry, a stored listing keeps its expires_at.
     """
     rows = list({record.id: _build_listing_row(record, now) for record in records}.values())
     if not rows:
@@ -36,17 +39,19 @@ def upsert_listings(session: Session, records: Iterable[ListingRecord], now: dat
     def is_any_different(*names: str) -> ColumnElement[bool]:
         return tuple_(*stored[names]).is_distinct_from(tuple_(*incoming[names]))
 
+    expires_at = incoming.expires_at if renews_expiry else stored.expires_at
     is_card_changed = or_(
         is_any_different("title", "description", "asking_gbp", "repost_key"),
         stored.photo_url.is_(None) != incoming.photo_url.is_(None),
         stored.removed_at.is_(None) != incoming.removed_at.is_(None),
         incoming.posted_at < stored.posted_at,
-        stored.expires_at <= now,
+        (stored.expires_at <= now) & (expires_at > now),
     )
     upsert = statement.on_conflict_do_update(
         index_elements=["id"],
         set_={name: incoming[name] for name in rows[0] if name != "id"}
         | {
+            "expires_at": expires_at,
             "posted_at": func.least(stored.posted_at, incoming.posted_at),
             "pending_reason": case(
                 (is_card_changed, incoming.pending_reason), else_=stored.pending_reason
@@ -55,7 +60,7 @@ def upsert_listings(session: Session, records: Iterable[ListingRecord], now: dat
         where=or_(
             is_card_changed,
             is_any_different("source_url", "photo_url"),
-            incoming.expires_at >= stored.expires_at + EXPIRY_UPDATE_INTERVAL,
+            expires_at >= stored.expires_at + EXPIRY_UPDATE_INTERVAL,
         ),
     ).returning(stored.id, stored.pending_reason)
     changed_ids = [
@@ -67,16 +72,10 @@ def upsert_listings(session: Session, records: Iterable[ListingRecord], now: dat
     return changed_ids
 
 
-def upsert_sales(
-    session: Session, records: Iterable[SaleRecord], sold_query: str | None = None
-) -> int:
-    """Store records and return how many were new or changed.
-
-    When records answer sold_query, a change also makes that product's listings pending.
-    """
+def upsert_sales(session: Session, records: Iterable[SaleRecord]) -> None:
     rows = list({row["id"]: row for row in map(_build_sale_row, records)}.values())
     if not rows:
-        return 0
+        return
     statement = build_bulk_insert(Sale, rows)
     stored, incoming = statement.table.c, statement.excluded
     names = tuple(name for name in rows[0] if name != "id")
@@ -87,9 +86,6 @@ def upsert_sales(
     )
     changed_sales = session.exec(upsert.returning(stored.title, stored.sold_at)).all()
     record_product_names(session, changed_sales)
-    if changed_sales and sold_query is not None:
-        mark_listings_outdated(session, col(Listing.sold_query) == sold_query)
-    return len(changed_sales)
 
 
 def mark_listings_outdated(session: Session, *conditions: ColumnElement[bool]) -> None:

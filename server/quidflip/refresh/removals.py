@@ -33,7 +33,7 @@ def confirm_listing(
         return
     if record is None:
         mark_listings_removed(session, [listing_id], now)
-    elif changed_ids := upsert_listings(session, [record], now):
+    elif changed_ids := upsert_listings(session, [record], now, renews_expiry=False):
         value_pending_listings(session, now, changed_ids)
 
 

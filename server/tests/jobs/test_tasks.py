@@ -9,14 +9,17 @@ from werkzeug import Response
 from quidflip.auth.models import SignInCode
 from quidflip.jobs import tasks
 from quidflip.jobs.runtime import RUNTIME_CONTEXT_KEY, WorkerRuntime
-from quidflip.refresh.models import SalesFetch
+from quidflip.marketplace.service import expire_listings
+from quidflip.marketplace.sources import SourceError
+from quidflip.refresh.models import SalesFetch, SourceName
+from quidflip.refresh.pauses import apply_retry_after
 from quidflip.refresh.settings import RefreshSettings
 from quidflip.searches.models import SearchSummary
 from quidflip.valuation.models import DeckEntry
 from tests.factories.accounts import create_auth_headers, create_subscriber
 from tests.factories.marketplace import create_listing, create_sales
 from tests.factories.searches import create_search
-from tests.factories.valuation import create_card
+from tests.factories.valuation import create_card, list_deck_listing_ids
 from tests.support.feed_server import build_feed_listing
 
 
@@ -70,6 +73,34 @@ def test_confirmation_stores_a_price_drop(feed, run_task, get_saved_flip):
 
     saved_flip = get_saved_flip()
     assert (saved_flip["currentAskingGBP"], saved_flip["snapshot"]["askingGBP"]) == (85, 100)
+
+
+@pytest.mark.parametrize("asking_gbp", [100, 85])
+def test_confirmation_does_not_return_an_expired_listing_to_the_deck(
+    feed, session, clock, run_task, get_saved_flip, asking_gbp
+):
+    expire_listings(session, ["saved"], clock.now)
+    session.commit()
+    feed.listings = [build_feed_listing(id="saved", asking_gbp=asking_gbp)]
+
+    run_task(tasks.confirm_saved_listings)
+
+    assert get_saved_flip()["currentAskingGBP"] == asking_gbp
+    assert list_deck_listing_ids(session) == []
+
+
+def test_confirmation_runs_as_soon_as_retry_after_has_elapsed(
+    feed, session, clock, run_task, get_saved_flip
+):
+    feed.set_response("/listings/saved", Response(status=410))
+    apply_retry_after(session, SourceName.LISTINGS, SourceError("status 429", 60), clock.now)
+    session.commit()
+    run_task(tasks.confirm_saved_listings)
+
+    clock.advance_time(minutes=1)
+    run_task(tasks.confirm_saved_listings)
+
+    assert get_saved_flip()["available"] is False
 
 
 def test_only_saved_listings_are_confirmed_once_an_hour(
