@@ -1,5 +1,6 @@
 """Values a batch of listings whose rows the caller has locked."""
 
+import time
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -21,6 +22,10 @@ from quidflip.valuation.comparable_finder import ComparableFinder
 from quidflip.valuation.models import ValuationBase
 from quidflip.valuation.rates import load_rate_tables
 
+# Requests wait for a batch's row locks, and alerts miss a card whose commit comes too long after
+# its updated_at.
+MAX_BATCH_SECONDS = 5
+
 
 @dataclass(frozen=True, slots=True)
 class ValuedListing:
@@ -36,6 +41,10 @@ class BatchResult:
         # The finder returns one tuple for many titles. Keyed by identity, it is digested once.
         self._comparable_sets: dict[int, tuple[UUID, tuple[Comparable, ...]]] = {}
 
+    def list_listing_ids(self) -> list[str]:
+        valued_ids = (valued.listing.id for valued in self.valued_listings)
+        return [*valued_ids, *self.no_card_reason_by_listing_id]
+
     def add_comparables(self, comparables: tuple[Comparable, ...]) -> UUID:
         """Return the ID of the comparable set."""
         if id(comparables) not in self._comparable_sets:
@@ -47,6 +56,8 @@ class BatchResult:
 
 
 def value_batch(session: Session, listings: Sequence[Listing], now: datetime) -> BatchResult:
+    """Value listings in order, and stop early after MAX_BATCH_SECONDS."""
+    deadline = time.monotonic() + MAX_BATCH_SECONDS
     # Sales and rates are read after the listings were locked. A later change to either waits for
     # the locks and then makes the listings pending again, so no change is missed.
     finder = ComparableFinder(session, get_london_date(now))
@@ -65,6 +76,8 @@ def value_batch(session: Session, listings: Sequence[Listing], now: datetime) ->
             costs = rate_tables.get_selling_costs(match.category)
             valuation = calculate_valuation(item, match, costs, now)
             result.valued_listings.append(ValuedListing(listing, valuation, comparable_set_id))
+        if time.monotonic() >= deadline:
+            break
     return result
 
 

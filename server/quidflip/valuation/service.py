@@ -106,6 +106,8 @@ def _value_listings(session: Session, condition: ColumnElement[bool], now: datet
         .with_for_update(key_share=True, skip_locked=True)
         .execution_options(populate_existing=True)
     ).all()
-    if listings:
-        store_batch(session, listings, value_batch(session, listings, now), now)
-    return len(listings)
+    if not listings:
+        return 0
+    result = value_batch(session, listings, now)
+    store_batch(session, result, now)
+    return len(result.list_listing_ids())

@@ -26,10 +26,8 @@ from quidflip.valuation.models import ComparableSet, DeckEntry, Valuation
 from quidflip.valuation.score import calculate_score, get_ranking_roi_pct
 
 
-def store_batch(
-    session: Session, listings: Sequence[Listing], result: BatchResult, now: datetime
-) -> None:
-    listing_ids = [listing.id for listing in listings]
+def store_batch(session: Session, result: BatchResult, now: datetime) -> None:
+    listing_ids = result.list_listing_ids()
     _store_comparable_sets(session, result, now)
     valuation_id_by_listing_id = _store_valuations(session, listing_ids, result, now)
     deck_rows = [
