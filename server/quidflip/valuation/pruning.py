@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, exists, or_
+from sqlalchemy import exists
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, delete, select
 
@@ -42,7 +42,9 @@ def _prune_listings(session: Session, now: datetime) -> None:
         select(Listing.id)
         .where(
             Listing.expires_at <= now - EXPIRED_LISTING_RETENTION,
-            ~_is_kept_by_user(Listing.id),
+            # A saved or unlocked flip always opens.
+            ~exists().where(col(SavedFlip.listing_id) == Listing.id),
+            ~exists().where(col(Unlock.listing_id) == Listing.id),
         )
         .with_for_update(skip_locked=True)
     )
@@ -51,27 +53,18 @@ def _prune_listings(session: Session, now: datetime) -> None:
 
 def _prune_valuations(session: Session, now: datetime) -> None:
     cutoff = now - VALUATION_RETENTION
-    current = aliased(Valuation)
-    has_current_valuation = exists().where(
-        col(current.listing_id) == Valuation.listing_id, col(current.superseded_at).is_(None)
+    newer = aliased(Valuation)
+    has_newer_valuation = exists().where(
+        col(newer.listing_id) == Valuation.listing_id,
+        col(newer.superseded_at).is_(None) | (col(newer.superseded_at) > Valuation.superseded_at),
     )
+    # A listing that no longer makes a card keeps its last valuation for queued swipes and unlocks.
     session.exec(
-        delete(Valuation).where(
-            col(Valuation.superseded_at) <= cutoff,
-            has_current_valuation | ~_is_kept_by_user(Valuation.listing_id),
-        )
+        delete(Valuation).where(col(Valuation.superseded_at) <= cutoff, has_newer_valuation)
     )
     session.exec(
         delete(ComparableSet).where(
             col(ComparableSet.used_at) <= cutoff,
             ~exists().where(col(Valuation.comparable_set_id) == ComparableSet.id),
         )
-    )
-
-
-def _is_kept_by_user(listing_id_field: str) -> ColumnElement[bool]:
-    """A saved or unlocked flip always opens, so it keeps its listing and a valuation."""
-    return or_(
-        exists().where(col(SavedFlip.listing_id) == listing_id_field),
-        exists().where(col(Unlock.listing_id) == listing_id_field),
     )

@@ -68,6 +68,18 @@ def test_unlocked_listing_that_makes_no_card_keeps_its_valuation(session):
     assert count_rows_after_pruning(session, Valuation, days=365) == 1
 
 
+def test_listing_that_makes_no_card_keeps_only_its_last_valuation(session):
+    listing, _ = create_card(session)
+    update_listing(session, listing.id, asking_gbp=90)
+    value_all_listings(session)
+    update_listing(session, listing.id, description="Now sold")
+    value_all_listings(session, START_TIME + timedelta(days=1))
+
+    prune_expired_rows(session, START_TIME + timedelta(days=20))
+
+    assert session.exec(select(Valuation.asking_gbp)).all() == [90]
+
+
 @pytest.mark.parametrize(("days", "expected_count"), [(6, 2), (7, 1)])
 def test_superseded_valuation_is_deleted_after_7_days(session, days, expected_count):
     listing, _ = create_card(session)
