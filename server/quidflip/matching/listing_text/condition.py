@@ -8,6 +8,7 @@ from quidflip.matching.listing_text.other_items import find_item_kinds, is_about
 from quidflip.matching.listing_text.phrase_set import load_phrase_set
 
 LOCKABLE_KINDS = frozenset({"phone", "tablet", "computer", "console", "watch", "camera", "audio"})
+LOCK_TYPE_LISTS = ("network_terms", "blacklist_terms", "account_terms")
 
 
 def has_faulty_words(text: str) -> bool:
@@ -23,7 +24,7 @@ def has_locked_words(text: str) -> bool:
     """The first line of text is the title."""
     title = text.partition("\n")[0]
     return any(
-        not _find_remedy_clauses(mention, "locks") and not _is_physical_lock(mention, title)
+        not _is_unlocked(mention) and not _is_physical_lock(mention, title)
         for mention in find_assertions(normalize_text(text), "locks", "mentions")
     )
 
@@ -54,11 +55,24 @@ def _find_remedy_clauses(mention: Mention, topic: str) -> list[NormalizedText]:
     ]
 
 
+def _is_unlocked(mention: Mention) -> bool:
+    """A remedy counts unless it is for another lock: "iCloud removed" lifts no network lock."""
+    lock_types = _find_lock_types(mention.build_clause())
+    remedy_type_sets = map(_find_lock_types, _find_remedy_clauses(mention, "locks"))
+    return any(not types or not lock_types or types & lock_types for types in remedy_type_sets)
+
+
+def _find_lock_types(clause: NormalizedText) -> set[str]:
+    return {name for name in LOCK_TYPE_LISTS if load_phrase_set("locks", name).has_match(clause)}
+
+
 def _is_repaired(mention: Mention) -> bool:
-    """A repair counts unless it is of another part: a new battery mends no cracked screen."""
+    """A repair clears neither a fault in the present tense nor a fault in another part."""
     fault_clause = mention.build_clause()
     faulty_parts = _find_parts(fault_clause)
     is_past = load_phrase_set("context", "past_tense").has_match(fault_clause)
+    if not is_past and load_phrase_set("context", "present_tense").has_match(fault_clause):
+        return False
     for clause in _find_remedy_clauses(mention, "faults"):
         repaired_parts = _find_parts(clause)
         if not repaired_parts or repaired_parts & faulty_parts or (is_past and not faulty_parts):

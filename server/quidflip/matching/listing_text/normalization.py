@@ -6,9 +6,10 @@ from functools import lru_cache
 
 from quidflip.matching.listing_text.spelling import load_corrections
 
+TOKEN_CACHE_SIZE = 2**14
+
 _APOSTROPHE_PATTERN = re.compile("['`\u00b4\u2018\u2019]")
-_WORD_PATTERN = re.compile(r"(\w+)")
-_ERROR_CODE_PATTERN = re.compile(r"\b(e|f|err)(?=\d{1,3}\b)")
+_ERROR_CODE_PATTERN = re.compile(r"^(e|f|err)\d{1,3}$")
 _DOES_NOT_PATTERN = re.compile(r"\b(?:(?:does|dose|dos|wo)nt|(?:dose|will) not)\b")
 _NEGATED_VERB_PATTERN = re.compile(
     r"\b(?:(?:do|did|is|are|was|were|has|have|had|would|could)(?:nt| not)|cant|can ?not|aint)\b"
@@ -38,19 +39,19 @@ class NormalizedText:
 @lru_cache(maxsize=16)
 def normalize_text(text: str) -> NormalizedText:
     text = unicodedata.normalize("NFKC", _APOSTROPHE_PATTERN.sub("", text)).lower()
-    text = _ERROR_CODE_PATTERN.sub(r"\1 ", _correct_spelling(text))
-    text = _NEGATED_VERB_PATTERN.sub("not", _DOES_NOT_PATTERN.sub("does not", text))
-    tokens = [
-        "#" if token[0].isdigit() and token[-1].isdigit() else _REPLACEMENTS.get(token, token)
-        for token in _TOKEN_PATTERN.findall(text)
-    ]
-    value = " ".join(["", ".", *tokens, ".", ""])
+    value = " ".join(["", ".", *map(_normalize_token, _TOKEN_PATTERN.findall(text)), ".", ""])
+    # Most titles have no negation, and the substring test is far cheaper than the patterns.
+    if "nt " in value or "not " in value:
+        value = _NEGATED_VERB_PATTERN.sub("not", _DOES_NOT_PATTERN.sub("does not", value))
     return NormalizedText(_REPEATED_PUNCTUATION_PATTERN.sub(_merge_punctuation, value))
 
 
-def _correct_spelling(text: str) -> str:
-    corrections = load_corrections()
-    return "".join([corrections.get(part, part) for part in _WORD_PATTERN.split(text)])
+@lru_cache(TOKEN_CACHE_SIZE)
+def _normalize_token(token: str) -> str:
+    if token[0].isdigit() and token[-1].isdigit():
+        return "#"
+    replacement = _REPLACEMENTS.get(token) or load_corrections().get(token)
+    return replacement or _ERROR_CODE_PATTERN.sub(r"\1 #", token)
 
 
 def _merge_punctuation(match: re.Match[str]) -> str:
