@@ -26,8 +26,9 @@ def load_deck(
     is_refreshing = request_refresh(
         session, adapters, *filters.position, filters.radius_miles, filters.query, now
     )
-    # Neighbours share the refresh's row, and would wait for its lock while this page is read.
-    session.commit()
+    if adapters.listing_source is not None:
+        # Neighbours share the refresh's row, and would wait for its lock while this page is read.
+        session.commit()
     if is_subscriber(user.entitlement, now):
         cursor = parse_cursor(request.cursor) if request.cursor else None
         page = load_subscriber_page(session, filters, now, cursor)

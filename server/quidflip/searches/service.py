@@ -4,7 +4,8 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlmodel import Session, delete, func, select
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, delete, func, select, update
 
 from quidflip.entitlements.service import lock_entitlement
 from quidflip.errors import NotFoundError, QuidflipError
@@ -13,6 +14,17 @@ from quidflip.searches.models import SavedSearch, SearchSummary
 from quidflip.searches.schemas import SearchRequest
 
 MAX_SEARCH_COUNT = 20
+
+_RUN_STATEMENT = (
+    update(SavedSearch)
+    .where(
+        col(SavedSearch.id) == bindparam("search_id"),
+        col(SavedSearch.user_id) == bindparam("owner_id"),
+    )
+    .values(last_run_at=bindparam("now"))
+    .returning(SavedSearch)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
 
 
 class SearchLimitError(QuidflipError):
@@ -74,8 +86,10 @@ def delete_search(session: Session, user_id: UUID, search_id: UUID) -> None:
 
 def run_search(session: Session, user_id: UUID, search_id: UUID, now: datetime) -> SavedSearch:
     """Return user_id's search and record the run, which resets its new-flip count."""
-    search = _lock_search(session, user_id, search_id)
-    search.last_run_at = now
+    parameters = {"owner_id": user_id, "search_id": search_id, "now": now}
+    search: SavedSearch | None = session.scalar(_RUN_STATEMENT, parameters)
+    if search is None:
+        raise NotFoundError(f"saved search {search_id} does not exist")
     return search
 
 
