@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { App } from '../src/App';
+import { ThemeProvider } from '../src/providers/ThemeProvider';
 import type { DeviceServices } from '../src/services/device.types';
 import {
   createFakeBilling,
@@ -32,7 +33,11 @@ export const DevApp = ({ services }: DevAppProps) => {
   return (
     <>
       <App services={servicesWithBilling} />
-      {prompt && <PurchaseOutcomePrompt {...prompt} />}
+      {prompt && (
+        <ThemeProvider>
+          <PurchaseOutcomePrompt {...prompt} />
+        </ThemeProvider>
+      )}
     </>
   );
 };

@@ -124,3 +124,23 @@ test('"Finding flips near you" fills in by itself', async ({
   await expect(page.getByText('Finding flips near you')).toBeVisible();
   await expect(getTopCard(page)).toBeVisible({ timeout: 90_000 });
 });
+
+test('follows a theme change that arrives during a resize', async ({
+  page,
+  server,
+  openAppAs,
+}) => {
+  await server.createCards(FIRST_CARD);
+  await openAppAs();
+  await expect(getTopTitle(page)).toBeVisible();
+
+  await Promise.all([
+    page.setViewportSize({ width: 320, height: 568 }),
+    page.emulateMedia({ colorScheme: 'dark' }),
+  ]);
+
+  await expect(page.getByRole('heading', { name: 'Best nearby' })).toHaveCSS(
+    'color',
+    'rgb(245, 245, 245)',
+  );
+});

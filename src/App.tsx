@@ -1,4 +1,5 @@
 import { AppProviders } from './providers/AppProviders';
+import { ThemeProvider } from './providers/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
 import type { DeviceServices } from './services/device.types';
 
@@ -7,7 +8,9 @@ interface AppProps {
 }
 
 export const App = ({ services }: AppProps) => (
-  <AppProviders services={services}>
-    <RootNavigator />
-  </AppProviders>
+  <ThemeProvider>
+    <AppProviders services={services}>
+      <RootNavigator />
+    </AppProviders>
+  </ThemeProvider>
 );

@@ -14,8 +14,6 @@ export const captureScreen = async (
 ): Promise<void> => {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    // The preview can miss a theme change that arrives while it renders a resize.
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -14,8 +14,9 @@ const createTheme = (isDark: boolean, colors: Colors): Theme => ({
   cardShadow: { boxShadow: `0 4px 16px ${colors.shadow}` },
 });
 
-const lightTheme = createTheme(false, lightColors);
-const darkTheme = createTheme(true, darkColors);
+export const lightTheme = createTheme(false, lightColors);
+export const darkTheme = createTheme(true, darkColors);
 
-export const useTheme = (): Theme =>
-  useColorScheme() === 'dark' ? darkTheme : lightTheme;
+export const ThemeContext = createContext(lightTheme);
+
+export const useTheme = (): Theme => useContext(ThemeContext);
