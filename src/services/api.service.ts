@@ -1,4 +1,9 @@
-import axios, { AxiosError, type AxiosResponse, HttpStatusCode } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  HttpStatusCode,
+} from 'axios';
 
 import { type Client, createClient } from '../api/client';
 import { getErrorStatus } from '../libs/utils/error.utils';
@@ -21,6 +26,26 @@ const rejectNonJsonBody = (response: AxiosResponse): AxiosResponse => {
   return response;
 };
 
+/** Android reports a timeout as a network error, so only the elapsed time identifies it. */
+const addTimeoutDetection = ({ interceptors }: AxiosInstance): void => {
+  const deadlinesMs = new WeakMap<object, number>();
+  interceptors.request.use(config => {
+    deadlinesMs.set(config, Date.now() + REQUEST_TIMEOUT_MS);
+    return config;
+  });
+  interceptors.response.use(undefined, (error: AxiosError) => {
+    const deadlineMs = error.config && deadlinesMs.get(error.config);
+    if (
+      error.code === AxiosError.ERR_NETWORK &&
+      deadlineMs &&
+      Date.now() >= deadlineMs
+    ) {
+      error.code = AxiosError.ETIMEDOUT;
+    }
+    throw error;
+  });
+};
+
 export const createApiClient = (
   apiUrl: string,
   authentication?: Authentication,
@@ -30,6 +55,7 @@ export const createApiClient = (
     // Reports a timeout as ETIMEDOUT, distinct from an aborted request.
     transitional: { clarifyTimeoutError: true },
   });
+  addTimeoutDetection(instance);
   instance.interceptors.response.use(rejectNonJsonBody, (error: unknown) => {
     if (getErrorStatus(error) === HttpStatusCode.Unauthorized) {
       authentication?.onUnauthorized();

@@ -1,3 +1,5 @@
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
 import { getAccount } from '../../src/api';
 import {
   getErrorCode,
@@ -69,3 +71,26 @@ test("a screen's wording replaces the default", async () => {
     'Gone.',
   );
 });
+
+test.each([
+  [7999, 'network_error'],
+  [8000, 'timeout'],
+])(
+  'reports a network error after %d ms as %s',
+  async (delayMs, expectedCode) => {
+    mockApi.onGet('/account').reply(config => {
+      jest.advanceTimersByTime(delayMs);
+      throw new AxiosError(
+        'Network Error',
+        AxiosError.ERR_NETWORK,
+        config as InternalAxiosRequestConfig,
+      );
+    });
+
+    const code = await getAccount({ client: createApiClient('') }).catch(
+      getErrorCode,
+    );
+
+    expect(code).toBe(expectedCode);
+  },
+);
