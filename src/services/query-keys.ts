@@ -7,6 +7,8 @@ export const queryKeys = {
   account: ['account'],
   decks: ['decks'],
   deck: (params: DeckParams) => ['decks', params] as const,
+  // Written by the device only. It is stored with the deck that it selects.
+  nearbyFilters: ['nearby-filters'],
   flips: ['flips'],
   flip: (listingId: string) => ['flips', listingId] as const,
   savedFlips: ['saved-flips'],

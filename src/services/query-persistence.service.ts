@@ -23,11 +23,18 @@ export const QUERY_CACHE_RECORD_NAME = 'query-cache';
 /** Increment it when a query key or a cached response changes shape. */
 const QUERY_CACHE_VERSION = 1;
 // Android's SQLite cursor cannot read a row larger than 2 MB.
-const MAX_CACHE_LENGTH = 1_500_000;
+const MAX_CACHE_BYTES = 1_500_000;
 const MAX_PERSISTED_PAGES = 10;
+// Bounds the serialisation work, which runs on the JavaScript thread after each change.
+const MAX_PERSISTED_QUERIES = 100;
 const PRIORITY_KEYS = [
   queryKeys.account,
+  queryKeys.nearbyFilters,
+  queryKeys.searches,
+  queryKeys.profit,
   queryKeys.savedFlipList(null),
+  // "Best nearby", which a launch opens.
+  queryKeys.deck({ search: undefined }),
   queryKeys.decks,
 ];
 
@@ -73,7 +80,7 @@ const getPriorityIndex = ({ queryKey }: DehydratedQuery): number => {
   return index === -1 ? PRIORITY_KEYS.length : index;
 };
 
-/** Keeps the queries that fit MAX_CACHE_LENGTH, by priority and then by recency. */
+/** Keeps the queries that fit MAX_CACHE_BYTES, by priority and then by recency. */
 const serializeClient = (client: PersistedClient): string => {
   const candidates = client.clientState.queries
     .map(prepareQuery)
@@ -81,14 +88,15 @@ const serializeClient = (client: PersistedClient): string => {
       (left, right) =>
         getPriorityIndex(left) - getPriorityIndex(right) ||
         right.state.dataUpdatedAt - left.state.dataUpdatedAt,
-    );
+    )
+    .slice(0, MAX_PERSISTED_QUERIES);
   const queries: DehydratedQuery[] = [];
-  let remainingLength = MAX_CACHE_LENGTH;
+  let remainingBytes = MAX_CACHE_BYTES;
   for (const query of candidates) {
-    const { length } = JSON.stringify(query);
-    if (length <= remainingLength) {
+    const { byteLength } = new TextEncoder().encode(JSON.stringify(query));
+    if (byteLength <= remainingBytes) {
       queries.push(query);
-      remainingLength -= length;
+      remainingBytes -= byteLength;
     }
   }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });

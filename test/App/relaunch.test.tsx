@@ -13,6 +13,7 @@ import {
   setOnline,
 } from '../support';
 import {
+  getDeckRequests,
   getSentSwipes,
   getTopTitle,
   mockFreeDeck,
@@ -20,6 +21,7 @@ import {
   pressButtonAndWait,
 } from '../support/deck';
 import { closeApp, launchApp, renderApp } from '../support/render-app';
+import { selectOption } from '../support/user-actions';
 import { getStoredText, mockSignedInRoutes } from './app-support';
 
 const CACHE_KEY = getUserStorageKey('user-1', 'query-cache');
@@ -236,4 +238,18 @@ describe('cached data that breaks rendering', () => {
 
     expect(getTopTitle()).toBe('Item 1');
   });
+});
+
+test('keeps the filters of Best nearby', async () => {
+  await pressButtonAndWait(/^Sort:/);
+  await selectOption('ROI');
+  await pressButtonAndWait('Show flips');
+  await closeApp();
+  mockApi.resetHistory();
+
+  await launchApp(services);
+
+  expect(getDeckRequests()).toEqual([
+    { radius: 10, sort: 'roi', minProfit: 5 },
+  ]);
 });

@@ -57,3 +57,23 @@ test('does not store transient queries', async () => {
 
   expect(client.getQueryData(queryKeys.locationPermission)).toBeUndefined();
 });
+
+test('measures the size limit in UTF-8 bytes', async () => {
+  const client = await persistAndRestore([
+    queryKeys.deck({}),
+    '★'.repeat(700_000),
+  ]);
+
+  expect(client.getQueryCache().getAll()).toHaveLength(0);
+});
+
+test("prefers Best nearby to a search's newer deck when both do not fit", async () => {
+  const largeText = 'x'.repeat(1_000_000);
+
+  const client = await persistAndRestore(
+    [queryKeys.deck({}), largeText],
+    [queryKeys.deck({ search: 'search-1' }), largeText],
+  );
+
+  expect(client.getQueryState(queryKeys.deck({}))?.status).toBe('success');
+});

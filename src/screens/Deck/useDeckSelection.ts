@@ -1,8 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAccount } from '../../libs/hooks/useAccount';
+import { useCacheValue } from '../../libs/hooks/useCacheValue';
 import type { Filters } from '../../libs/utils/filter.utils';
-import type { DeckParams } from '../../services/query-keys';
+import { type DeckParams, queryKeys } from '../../services/query-keys';
 import type { TabParamList } from '../../types/navigation.types';
 
 interface DeckSelection {
@@ -12,13 +14,40 @@ interface DeckSelection {
   setFilters: (filters: Filters) => void;
 }
 
-/** Holds filters until `scope` changes. */
-const useScopedFilters = (scope: unknown): Omit<DeckSelection, 'params'> => {
-  const [state, setState] = useState<{ scope: unknown; filters: Filters }>();
-  return {
-    filters: state && state.scope === scope ? state.filters : null,
-    setFilters: filters => setState({ scope, filters }),
-  };
+type FilterSelection = Omit<DeckSelection, 'params'>;
+
+/** `filters` apply while the current scope equals `scope`. */
+interface ScopedFilters {
+  scope: unknown;
+  filters: Filters;
+}
+
+const createFilterSelection = (
+  scope: unknown,
+  state: ScopedFilters | undefined,
+  setState: (state: ScopedFilters) => void,
+): FilterSelection => ({
+  filters: state && state.scope === scope ? state.filters : null,
+  setFilters: filters => setState({ scope, filters }),
+});
+
+/** These last across launches, until `defaultRadiusMiles` changes. */
+const useNearbyFilters = (defaultRadiusMiles: number): FilterSelection => {
+  const queryClient = useQueryClient();
+  const storedState = useCacheValue(() =>
+    queryClient.getQueryData<ScopedFilters>(queryKeys.nearbyFilters),
+  );
+  return createFilterSelection(defaultRadiusMiles, storedState, state =>
+    queryClient.setQueryData(queryKeys.nearbyFilters, state),
+  );
+};
+
+/** These last until the search is run again. */
+const useSearchFilters = (
+  routeParams: TabParamList['Deck'],
+): FilterSelection => {
+  const [state, setState] = useState<ScopedFilters>();
+  return createFilterSelection(routeParams, state, setState);
 };
 
 const convertToParams = ({
@@ -31,16 +60,13 @@ const convertToParams = ({
   minProfit: minProfitGBP,
 });
 
-/**
- * The filters of "Best nearby" last until the default radius changes, and those
- * of a search until it is run again. A free user always gets the default deck.
- */
+/** A free user always gets the default deck. */
 export const useDeckSelection = (
   routeParams: TabParamList['Deck'],
 ): DeckSelection => {
   const { account, isSubscriber } = useAccount();
-  const nearbyFilters = useScopedFilters(account.defaultRadiusMiles);
-  const searchFilters = useScopedFilters(routeParams);
+  const nearbyFilters = useNearbyFilters(account.defaultRadiusMiles);
+  const searchFilters = useSearchFilters(routeParams);
   const search = routeParams?.searchId;
   const { filters, setFilters } = search ? searchFilters : nearbyFilters;
 
