@@ -34,6 +34,7 @@ export const AppText = ({
         typography[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...textProps}
@@ -43,4 +44,7 @@ export const AppText = ({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS scales the font but not lineHeight. In a frame rounded to just under
+  // lineHeight no size fits, and the text is drawn at the 4-point minimum.
+  fitted: { lineHeight: undefined },
 });
