@@ -6,12 +6,12 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useAccount } from '../../libs/hooks/useAccount';
+import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
 import { getErrorCode } from '../../libs/utils/error.utils';
 import { queryKeys } from '../../services/query-keys';
 import type { TabScreenProps } from '../../types/navigation.types';
 import { DeckContent } from './DeckContent';
 import { FilterPills } from './FilterPills';
-import { useAndroidBack } from './useAndroidBack';
 import { useDeck } from './useDeck';
 import { useDeckSelection } from './useDeckSelection';
 
