@@ -28,8 +28,6 @@ export const createDeckQueryOptions = (client: Client, params: DeckParams) =>
     getNextPageParam: page => page.nextCursor,
     staleTime: STALE_TIME_MS,
     refetchOnMount: 'always',
-    refetchOnReconnect: 'always',
-    refetchOnWindowFocus: 'always',
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.isRefreshing ? REFRESH_POLL_INTERVAL_MS : false,
   });

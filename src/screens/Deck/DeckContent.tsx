@@ -13,6 +13,7 @@ import { EmptyDeck } from './EmptyDeck';
 import { useCardStack } from './useCardStack';
 import { useDailyLimitPaywall } from './useDailyLimitPaywall';
 import type { Deck } from './useDeck';
+import { useIsAwaitingFirstRefresh } from './useIsAwaitingFirstRefresh';
 
 interface DeckContentProps {
   deck: Deck;
@@ -22,14 +23,15 @@ interface DeckContentProps {
 export const DeckContent = ({ deck, onEditFilters }: DeckContentProps) => {
   const { query, firstPage, allowance } = deck;
   const isOffline = useIsOffline();
-  const stack = useCardStack(deck.cards);
+  const isAwaitingRefresh = useIsAwaitingFirstRefresh(firstPage);
+  const stack = useCardStack(isAwaitingRefresh ? [] : deck.cards);
   const hasCards = stack.cards.length > 0 || stack.exitingSwipe !== null;
   useDailyLimitPaywall(
     !hasCards && allowance?.remaining === 0,
     firstPage?.hasNextFlip ?? false,
   );
 
-  if (!firstPage || (!hasCards && query.hasNextPage)) {
+  if (!firstPage || (!hasCards && query.hasNextPage && !isAwaitingRefresh)) {
     return isOffline || (query.error && !query.isFetching) ? (
       <ErrorState
         title="Your flips didn't load"

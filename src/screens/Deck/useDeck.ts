@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -39,9 +39,13 @@ export const useDeck = (params: DeckParams): Deck => {
   const queryClient = useQueryClient();
   const { isSubscriber } = useAccount();
   const swipes = useSwipeQueueState();
-  const query = useInfiniteQuery(
-    createDeckQueryOptions(useApiClient(), params),
-  );
+  // A request marks its search as run, which clears the count of new flips.
+  const refetchPolicy = useIsFocused() && 'always';
+  const query = useInfiniteQuery({
+    ...createDeckQueryOptions(useApiClient(), params),
+    refetchOnReconnect: refetchPolicy,
+    refetchOnWindowFocus: refetchPolicy,
+  });
   const { data, error, hasNextPage, fetchStatus, fetchNextPage } = query;
   const firstPage = data?.pages[0];
   const cards = useMemo(
