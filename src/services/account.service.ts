@@ -2,6 +2,7 @@ import { type QueryClient, queryOptions } from '@tanstack/react-query';
 
 import {
   type AccountResponse,
+  type Allowance,
   type EntitlementResponse,
   getAccount,
 } from '../api';
@@ -44,10 +45,15 @@ export const updateCachedAccount = (
   );
 };
 
-export const setCachedViewCount = (
+/** A null `allowance`, which a subscriber has, changes nothing. */
+export const setCachedAllowance = (
   queryClient: QueryClient,
-  dailyFreeViewed: number,
+  allowance: Allowance | null,
 ): void => {
+  if (!allowance) {
+    return;
+  }
+  const dailyFreeViewed = allowance.limit - allowance.remaining;
   queryClient.setQueryData<AccountResponse>(
     queryKeys.account,
     account =>

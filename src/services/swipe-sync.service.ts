@@ -4,7 +4,7 @@ import { createSwipe, undoSwipe } from '../api';
 import type { Client } from '../api/client';
 import { getErrorMessage } from '../libs/utils/error.utils';
 import { showToast } from '../libs/utils/toast.utils';
-import { setCachedViewCount } from './account.service';
+import { setCachedAllowance } from './account.service';
 import { restoreDeckCard } from './deck-cache.service';
 import { queryKeys } from './query-keys';
 import {
@@ -39,9 +39,7 @@ export const createSwipeSync = (
       valuationId: card.valuation.id,
     };
     const { allowance } = (await createSwipe({ client, body })).data;
-    if (allowance) {
-      setCachedViewCount(queryClient, allowance.limit - allowance.remaining);
-    }
+    setCachedAllowance(queryClient, allowance);
   };
 
   const sendUndo = async ({ id, card }: Swipe) => {

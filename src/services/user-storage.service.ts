@@ -22,7 +22,7 @@ export const getUserStorageKey = (userId: string, name: string): string =>
   `${USER_KEY_PREFIX}${userId}/${name}`;
 
 /** Returns null when `text` is not JSON that satisfies `schema`. */
-export const parseStoredJson = <Value>(
+const parseStoredJson = <Value>(
   text: string,
   schema: z.ZodType<Value>,
 ): Value | null => {

@@ -8,6 +8,7 @@ import {
 
 import { type Card, type CardDetail, getFlip } from '../../api';
 import type { Client } from '../../api/client';
+import { setCachedAllowance } from '../../services/account.service';
 import {
   removeDeckCard,
   updateDeckCard,
@@ -40,7 +41,7 @@ const predictCardDetail = (card: Card): CardDetail => ({
   allowance: null,
 });
 
-/** Fetches the card and applies the outcome to the cached decks. */
+/** Fetches the card and applies the outcome to the cached decks and account. */
 const fetchCardDetail = async (
   client: Client,
   queryClient: QueryClient,
@@ -50,6 +51,7 @@ const fetchCardDetail = async (
     // No abort signal: the deck needs the outcome even if the screen has closed.
     const { data } = await getFlip({ client, path: { listingId } });
     updateDeckCard(queryClient, data);
+    setCachedAllowance(queryClient, data.allowance);
     return data;
   } catch (error) {
     if (isWithdrawnCardError(error)) {

@@ -81,12 +81,18 @@ export const useDeleteSearch = (): UseMutationResult<
   string
 > => {
   const client = useApiClient();
+  const queryClient = useQueryClient();
   const updateCachedSearches = useUpdateCachedSearches();
+
   return useMutation({
     mutationFn: searchId => deleteSearch({ client, path: { searchId } }),
-    onSuccess: (_, searchId) =>
+    onSuccess: (_, searchId) => {
+      queryClient.resetQueries({
+        queryKey: queryKeys.deck({ search: searchId }),
+      });
       updateCachedSearches(searches =>
         searches.filter(search => search.id !== searchId),
-      ),
+      );
+    },
   });
 };
