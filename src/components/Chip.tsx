@@ -29,7 +29,7 @@ const TONE_COLORS = {
   loss: { background: 'lossTint', foreground: 'loss' },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
-export type ChipTone = keyof typeof TONE_COLORS;
+type ChipTone = keyof typeof TONE_COLORS;
 
 interface ChipProps extends Omit<PressableProps, 'style' | 'children'> {
   label: string;

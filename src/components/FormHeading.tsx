@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, useIsCompactLayout } from '../libs/theme';
-import { AppText } from './AppText';
+import { CenteredHeading } from './CenteredHeading';
 
 interface FormHeadingProps {
   /** Omitted on a compact layout, where the keyboard needs the room. */
@@ -18,25 +18,15 @@ export const FormHeading = ({
 }: FormHeadingProps) => {
   const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.heading}>
+    <View>
       {illustration && !isCompact ? (
         <View style={styles.illustration}>{illustration}</View>
       ) : null}
-      <AppText role="heading" variant="heading" align="center">
-        {title}
-      </AppText>
-      <AppText
-        variant={isCompact ? 'subhead' : 'body'}
-        color="textSecondary"
-        align="center"
-      >
-        {children}
-      </AppText>
+      <CenteredHeading title={title} message={children} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm },
-  illustration: { alignItems: 'center', marginBottom: spacing.lg },
+  illustration: { alignItems: 'center', marginBottom: spacing.xxl },
 });

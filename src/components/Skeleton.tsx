@@ -20,7 +20,7 @@ interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pulsing block. Its container should have the progressbar role and a label. */
+/** A pulsing block. Render it inside a LoadingView. */
 export const Skeleton = ({
   width,
   height = 16,

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing, useIsCompactLayout } from '../libs/theme';
-import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 
 interface StateViewProps {
   icon: IconName;
   title: string;
-  message?: string;
+  message: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
   /** Shown between the message and the actions. */
@@ -34,24 +34,7 @@ export const StateView = ({
       contentContainerStyle={[styles.content, isCompact && styles.compact]}
     >
       <IconBadge icon={icon} size={isCompact ? 72 : 128} />
-      <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant={isCompact ? 'title' : 'heading'}
-          align="center"
-        >
-          {title}
-        </AppText>
-        {message ? (
-          <AppText
-            variant={isCompact ? 'subhead' : 'body'}
-            color="textSecondary"
-            align="center"
-          >
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+      <CenteredHeading title={title} message={message} />
       {children}
       {(action || secondaryAction) && (
         <View style={styles.actions}>
@@ -73,6 +56,5 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
   },
   compact: { gap: spacing.lg, paddingVertical: spacing.md },
-  text: { gap: spacing.sm },
   actions: { gap: spacing.xs },
 });

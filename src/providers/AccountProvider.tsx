@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { AccountResponse } from '../api';
 import { ErrorState } from '../components/ErrorState';
 import { Header } from '../components/Header';
+import { LoadingView } from '../components/LoadingView';
 import { Screen } from '../components/Screen';
 import { AccountContext } from '../libs/hooks/useAccount';
 import { useApiClient } from '../libs/hooks/useApiClient';
@@ -77,12 +78,9 @@ export const AccountProvider = ({ children }: AccountProviderProps) => {
   return (
     <Screen header={<Header title="Quidflip" />}>
       {isFetching ? (
-        <ActivityIndicator
-          aria-label="Loading your account"
-          size="large"
-          color={colors.accent}
-          style={styles.spinner}
-        />
+        <LoadingView label="Loading your account" style={styles.spinner}>
+          <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+        </LoadingView>
       ) : (
         <ErrorState
           message={getErrorMessage(error)}
@@ -95,5 +93,5 @@ export const AccountProvider = ({ children }: AccountProviderProps) => {
 };
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
+  spinner: { flex: 1, justifyContent: 'center' },
 });

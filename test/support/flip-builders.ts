@@ -91,9 +91,6 @@ export const buildCard = (overrides: Partial<Card> = {}): Card => {
   };
 };
 
-export const buildLockedCard = (overrides: Partial<Card> = {}): Card =>
-  buildCard({ locked: true, valuation: buildLockedValuation(), ...overrides });
-
 /** Builds cards titled "Item 1", "Item 2" and so on, with matching IDs. */
 export const buildCards = (
   count: number,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { CheckResponse } from '../../api';
 import { AppText } from '../../components/AppText';
@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Note } from '../../components/flip/Note';
 import { Section } from '../../components/flip/Section';
 import { IconBadge } from '../../components/IconBadge';
+import { LoadingView } from '../../components/LoadingView';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
 import { useRecentChecks } from '../../libs/hooks/useChecks';
@@ -22,15 +23,10 @@ export const RecentChecks = ({ onSelect }: RecentChecksProps) => {
   return (
     <Section title="Recent checks">
       {isLoading && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Loading recent checks"
-          style={styles.skeleton}
-        >
+        <LoadingView label="Loading recent checks" style={styles.skeleton}>
           <Skeleton height={64} radius={radii.panel} />
           <Skeleton height={64} radius={radii.panel} />
-        </View>
+        </LoadingView>
       )}
       {isError && (
         <Banner

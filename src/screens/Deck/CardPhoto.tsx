@@ -54,7 +54,7 @@ export const CardPhoto = ({ card }: CardPhotoProps) => {
       <ListingPhoto
         photoUrl={listing.photoUrl}
         iconSize={isCompact ? 44 : 88}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.photo]}
       />
       <View
         style={[
@@ -122,6 +122,8 @@ export const CardPhoto = ({ card }: CardPhotoProps) => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  // Lifts the placeholder icon clear of the title.
+  photo: { paddingBottom: 36 },
   caption: {
     gap: 2,
 

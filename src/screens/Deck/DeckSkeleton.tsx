@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LoadingView } from '../../components/LoadingView';
 import { Skeleton } from '../../components/Skeleton';
 import { radii, spacing, useTheme } from '../../libs/theme';
 import { useCardLayout } from './useCardLayout';
@@ -11,10 +12,8 @@ export const DeckSkeleton = () => {
   const { frameStyle, buttonHeight } = useCardLayout();
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading flips"
+    <LoadingView
+      label="Loading flips"
       style={[
         frameStyle,
         styles.card,
@@ -54,7 +53,7 @@ export const DeckSkeleton = () => {
           />
         </View>
       </View>
-    </View>
+    </LoadingView>
   );
 };
 

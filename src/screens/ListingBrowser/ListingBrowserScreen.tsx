@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
+import { LoadingView } from '../../components/LoadingView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
@@ -91,18 +92,13 @@ export const ListingBrowserScreen = ({
         />
       )}
       {status === 'loading' && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Loading the listing"
-          style={styles.progress}
-        >
+        <LoadingView label="Loading the listing" style={styles.progress}>
           <Skeleton
             height={3}
             radius={0}
             style={{ backgroundColor: colors.accent }}
           />
-        </View>
+        </LoadingView>
       )}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { Screen } from '../../components/Screen';
 import { spacing, useIsCompactLayout } from '../../libs/theme';
 import { NearbyIllustration } from './NearbyIllustration';
@@ -43,24 +43,16 @@ export const PermissionExplanation = ({
       }
     >
       <NearbyIllustration />
-      <View style={[styles.text, !isCompact && styles.regularText]}>
-        <AppText role="heading" variant="heading" align="center">
-          Find flips near you
-        </AppText>
-        <AppText
-          variant={isCompact ? 'subhead' : 'body'}
-          color="textSecondary"
-          align="center"
-        >
-          Quidflip uses your location to show bargains you can collect, and only
-          while the app is open. Sellers never see it.
-        </AppText>
-      </View>
+      <CenteredHeading
+        title="Find flips near you"
+        message="Quidflip uses your location to show bargains you can collect, and only while the app is open. Sellers never see it."
+        style={[styles.text, !isCompact && styles.regularText]}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  text: { gap: spacing.sm, paddingTop: spacing.sm },
+  text: { paddingTop: spacing.sm },
   regularText: { minHeight: 156 },
 });

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Header } from '../../components/Header';
+import { LoadingView } from '../../components/LoadingView';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -34,16 +35,11 @@ export const MessageSellerScreen = ({
         <QueryFallback
           query={query}
           skeleton={
-            <View
-              accessible
-              role="progressbar"
-              aria-label="Loading"
-              style={styles.skeleton}
-            >
+            <LoadingView label="Loading" style={styles.skeleton}>
               <Skeleton height={150} radius={radii.panel} />
               <Skeleton height={52} radius={radii.panel} />
               <Skeleton height={80} radius={radii.panel} />
-            </View>
+            </LoadingView>
           }
         />
       )}

@@ -10,8 +10,8 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ESTIMATE_NOTICE } from '../../libs/notices';
@@ -96,27 +96,18 @@ export const OnboardingScreen = ({
         {PAGES.map(({ Illustration, title, message }, index) => (
           <ScrollView
             key={title}
-            aria-hidden={index !== pageIndex}
             alwaysBounceVertical={false}
             style={{ width }}
             contentContainerStyle={styles.page}
           >
-            <Illustration />
-            <View style={[styles.text, isCompact && styles.compactText]}>
-              <AppText
-                role="heading"
-                variant={isCompact ? 'title' : 'heading'}
-                align="center"
-              >
-                {title}
-              </AppText>
-              <AppText
-                variant={isCompact ? 'subhead' : 'body'}
-                color="textSecondary"
-                align="center"
-              >
-                {message}
-              </AppText>
+            {/* A native ScrollView ignores aria-hidden. */}
+            <View aria-hidden={index !== pageIndex} style={styles.page}>
+              <Illustration />
+              <CenteredHeading
+                title={title}
+                message={message}
+                style={[styles.text, isCompact && styles.compactText]}
+              />
             </View>
           </ScrollView>
         ))}
@@ -135,7 +126,6 @@ const styles = StyleSheet.create({
   // minHeight keeps the titles level when the messages differ in length.
   text: {
     minHeight: 148,
-    gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xl,
   },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
+import { LoadingView } from '../../components/LoadingView';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
 import { useIsOffline } from '../../libs/hooks/useIsOffline';
@@ -76,15 +77,10 @@ export const PlanList = ({
   }
   if (!plans) {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Loading prices"
-        style={styles.list}
-      >
+      <LoadingView label="Loading prices" style={styles.list}>
         <Skeleton height={99} radius={radii.panel} />
         <Skeleton height={61} radius={radii.panel} />
-      </View>
+      </LoadingView>
     );
   }
   if (plans.length === 0) {

@@ -31,7 +31,7 @@ export const BENEFITS = [
   'Check any item on the spot',
 ];
 
-export const formatPlanPrice = (plan: Product): string =>
+const formatPlanPrice = (plan: Product): string =>
   `${formatMoney(plan.priceGBP)} a ${
     plan.id === 'plus_yearly' ? 'year' : 'month'
   }`;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { verifyCode } from '../../api';
 import { AppText } from '../../components/AppText';
@@ -9,6 +9,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { FormHeading } from '../../components/FormHeading';
 import { Header } from '../../components/Header';
 import { IconBadge } from '../../components/IconBadge';
+import { LoadingView } from '../../components/LoadingView';
 import { Screen } from '../../components/Screen';
 import { useApiClient } from '../../libs/hooks/useApiClient';
 import { useServices } from '../../libs/hooks/useServices';
@@ -33,6 +34,9 @@ const REFUSAL_CODES = [
   'too_many_failures',
 ];
 
+const isCodeRefusal = (error: unknown): boolean =>
+  REFUSAL_CODES.includes(getErrorCode(error));
+
 const formatCountdown = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
@@ -54,7 +58,13 @@ export const VerifyCodeScreen = ({
       const body = { email, code: completeCode };
       await signIn((await verifyCode({ client, body })).data);
     },
-    onError: () => haptics.triggerFeedback('error'),
+    onError: error => {
+      haptics.triggerFeedback('error');
+      if (!isCodeRefusal(error)) {
+        // KeyboardAvoidingView ignores a keyboard that Sign-in left open, so it would cover Retry.
+        Keyboard.dismiss();
+      }
+    },
   });
 
   const resend = useMutation({
@@ -80,7 +90,7 @@ export const VerifyCodeScreen = ({
     }
   };
 
-  const isRefused = REFUSAL_CODES.includes(getErrorCode(verification.error));
+  const isRefused = isCodeRefusal(verification.error);
   const error = resend.error ?? verification.error;
 
   return (
@@ -109,7 +119,9 @@ export const VerifyCodeScreen = ({
           onChange={handleChangeCode}
         />
         {verification.isPending ? (
-          <ActivityIndicator aria-label="Checking code" color={colors.accent} />
+          <LoadingView label="Checking code">
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          </LoadingView>
         ) : (
           <View>
             <ErrorText

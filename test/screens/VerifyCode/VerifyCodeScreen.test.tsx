@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { VerifyCodeScreen } from '../../../src/screens/VerifyCode/VerifyCodeScreen';
 import {
@@ -120,4 +121,25 @@ test('explains a failed resend', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     /couldn't send the email/,
   );
+});
+
+test('closes the keyboard when it offers Retry', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  mockApi.onPost('/auth/verify').networkError();
+  await renderVerifyCode();
+
+  await fillField(CODE_LABEL, '482913');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('tells screen readers that the code is being checked', async () => {
+  mockApi.onPost('/auth/verify').reply(() => new Promise(() => {}));
+  await renderVerifyCode();
+
+  await fillField(CODE_LABEL, '482913');
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Checking code' }),
+  ).toBeOnTheScreen();
 });
