@@ -120,6 +120,7 @@ test('running search with a loss', async ({
     failOnStatusCode: true,
   });
   await page.getByRole('tab', { name: 'Searches' }).click();
+  await captureWhenVisible(page, 'No profit just now', 'searches-loss');
   await page.getByRole('button', { name: /^Run/ }).click();
   await captureWhenVisible(page, /^Estimated loss/, 'deck-search');
 });

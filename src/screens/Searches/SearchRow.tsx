@@ -18,6 +18,33 @@ interface SearchRowProps {
   onRun: () => void;
 }
 
+interface BestProfitProps {
+  /** Null when the search has no cards. */
+  profitGBP: number | null;
+}
+
+const BestProfit = ({ profitGBP }: BestProfitProps) => {
+  if (profitGBP === null) {
+    return (
+      <AppText variant="subhead" color="textSecondary">
+        No flips just now
+      </AppText>
+    );
+  }
+  return profitGBP > 0 ? (
+    <AppText variant="subhead">
+      Best now <ProfitText profitGBP={profitGBP} />
+    </AppText>
+  ) : (
+    <>
+      <AppText variant="subhead">No profit just now</AppText>
+      <AppText variant="footnote" color="textSecondary">
+        Closest <ProfitText variant="footnoteStrong" profitGBP={profitGBP} />
+      </AppText>
+    </>
+  );
+};
+
 export const SearchRow = ({ search, onEdit, onRun }: SearchRowProps) => {
   const { query, newFlipCount, bestProfitGBP } = search;
   return (
@@ -38,15 +65,9 @@ export const SearchRow = ({ search, onEdit, onRun }: SearchRowProps) => {
         {formatSearchSummary(search)}
       </AppText>
       <View style={[styles.row, styles.actions]}>
-        {bestProfitGBP === null ? (
-          <AppText variant="subhead" color="textSecondary" style={styles.fill}>
-            No flips just now
-          </AppText>
-        ) : (
-          <AppText variant="subhead" style={styles.fill}>
-            Best now <ProfitText profitGBP={bestProfitGBP} />
-          </AppText>
-        )}
+        <View accessible style={styles.fill}>
+          <BestProfit profitGBP={bestProfitGBP} />
+        </View>
         <IconButton
           icon="create-outline"
           label={`Edit ${query}`}

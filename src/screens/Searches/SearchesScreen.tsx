@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { SearchResponse } from '../../api';
 import { Button } from '../../components/Button';
@@ -13,10 +12,10 @@ import { StaleDataBanner } from '../../components/StaleDataBanner';
 import { StateView } from '../../components/StateView';
 import { useAccount } from '../../libs/hooks/useAccount';
 import { useSearches } from '../../libs/hooks/useSearches';
-import { spacing } from '../../libs/theme';
 import type { TabScreenProps } from '../../types/navigation.types';
 import { PausedSearchRow } from './PausedSearchRow';
 import { SearchesSkeleton } from './SearchesSkeleton';
+import { SearchList } from './SearchList';
 import { SearchRow } from './SearchRow';
 import { UpgradePanel } from './UpgradePanel';
 
@@ -71,7 +70,7 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
     }
     if (!isSubscriber) {
       return (
-        <ScrollView contentContainerStyle={styles.list}>
+        <SearchList searchCount={searches.length}>
           <UpgradePanel onUpgrade={handleUpgrade} />
           {searches.map(search => (
             <PausedSearchRow
@@ -80,11 +79,11 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
               onDelete={() => setSearchToDelete(search)}
             />
           ))}
-        </ScrollView>
+        </SearchList>
       );
     }
     return (
-      <ScrollView contentContainerStyle={styles.list}>
+      <SearchList searchCount={searches.length}>
         {searches.map(search => (
           <SearchRow
             key={search.id}
@@ -99,7 +98,7 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
           variant="secondary"
           onPress={handleCreate}
         />
-      </ScrollView>
+      </SearchList>
     );
   };
 
@@ -124,7 +123,3 @@ export const SearchesScreen = ({ navigation }: TabScreenProps<'Searches'>) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  list: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-});

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LoadingView } from '../../components/LoadingView';
 import { Panel } from '../../components/Panel';
 import { Skeleton } from '../../components/Skeleton';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../libs/theme';
@@ -7,12 +8,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../libs/theme';
 const TITLE_WIDTHS = ['30%', '45%', '38%'] as const;
 
 export const SearchesSkeleton = () => (
-  <View
-    accessible
-    role="progressbar"
-    aria-label="Loading searches"
-    style={styles.list}
-  >
+  <LoadingView label="Loading searches" style={styles.list}>
     {TITLE_WIDTHS.map(titleWidth => (
       <Panel key={titleWidth} style={styles.panel}>
         <Skeleton width={titleWidth} height={22} />
@@ -23,7 +19,7 @@ export const SearchesSkeleton = () => (
         </View>
       </Panel>
     ))}
-  </View>
+  </LoadingView>
 );
 
 const styles = StyleSheet.create({

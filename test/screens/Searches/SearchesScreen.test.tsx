@@ -34,7 +34,8 @@ describe('a subscriber', () => {
     [{}, '3 new'],
     [{ newFlipCount: 100 }, '99+ new'],
     [{}, 'Best now +£65.02'],
-    [{ bestProfitGBP: -4.5 }, 'Best now −£4.50'],
+    [{ bestProfitGBP: 0 }, 'No profit just now'],
+    [{ bestProfitGBP: -4.5 }, 'Closest −£4.50'],
     [{ bestProfitGBP: null }, 'No flips just now'],
   ])('sees a search with %j as %s', async (overrides, expectedText) => {
     mockSearches(buildSearch(overrides));
