@@ -33,7 +33,7 @@ test('evidence, an offer and a price drop', async ({
       page.getByLabel('Median £200, middle half £190 to £210, asking £100'),
     ).toBeVisible();
     for (const text of [
-      'Likely between £60.38 and £77.82',
+      'Likely +\u2060£60.38 to +\u2060£77.82',
       'You break even if you pay £169.10.',
       '9 sold in 90 days',
       'About 3 a month',
@@ -182,7 +182,7 @@ test('a free user counts the real profit', async ({
   });
 
   await test.step('see the stock at the price paid', async () => {
-    await banner.click();
+    await getButton(page, /^£90.00 in stock/).click();
     await expect(getVisibleText(page, '£90.00')).toBeVisible();
     await expect(getVisibleText(page, '+£79.10')).toBeVisible();
     await getButton(page, 'Back').click();

@@ -11,7 +11,7 @@ const SALE_PRICES_GBP = [260, 215, 235, 105, 190, 170];
 
 const openProfit = async (page: Page) => {
   await openTab(page, 'Saved');
-  await getButton(page, /Made this tax year/).click();
+  await getButton(page, /Made this tax year|Track your real profit/).click();
 };
 
 test('summary', async ({ page, context, server, openAppAs }) => {

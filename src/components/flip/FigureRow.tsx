@@ -31,14 +31,21 @@ export const FigureRow = ({
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { soldMedianGBP, askingGBP, feesGBP, postageGBP } = valuation;
-  const isDense =
-    width / fontScale < MIN_REGULAR_WIDTH ||
-    soldMedianGBP >= MIN_LONG_AMOUNT_GBP;
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const hasLongAmount = soldMedianGBP >= MIN_LONG_AMOUNT_GBP;
+  const isDense = isNarrow || hasLongAmount;
+  // One placeholder for both costs keeps Unlock on the same row.
+  const costs =
+    feesGBP === null && isNarrow && hasLongAmount
+      ? [{ label: 'Costs', amountGBP: null, sign: -1 }]
+      : [
+          { label: 'Fees', amountGBP: feesGBP, sign: -1 },
+          { label: 'Postage', amountGBP: postageGBP, sign: -1 },
+        ];
   const figures = [
     { label: 'Sold for', amountGBP: soldMedianGBP, sign: 1 },
     { label: 'Asking', amountGBP: askingGBP, sign: -1 },
-    { label: 'Fees', amountGBP: feesGBP, sign: -1 },
-    { label: 'Postage', amountGBP: postageGBP, sign: -1 },
+    ...costs,
   ];
 
   return (

@@ -44,6 +44,8 @@ export const ListingPhoto = ({
           aria-hidden
           source={{ uri: photoUrl }}
           resizeMode="cover"
+          // Android otherwise decodes a remote photo at full size, even for a thumbnail.
+          resizeMethod="resize"
           accessibilityIgnoresInvertColors
           onError={() => setFailedUrl(photoUrl)}
           style={StyleSheet.absoluteFill}

@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 import { FormExitGuard } from '../FormExitGuard';
 import { Header } from '../Header';
+import { LoadingView } from '../LoadingView';
 import { QueryFallback, type RefetchableQuery } from '../QueryFallback';
 import { Screen } from '../Screen';
 import { Skeleton } from '../Skeleton';
@@ -110,16 +111,14 @@ export const RecordFallbackScreen = ({
       <QueryFallback
         query={query}
         skeleton={
-          <View
-            accessible
-            role="progressbar"
-            aria-label="Loading"
+          <LoadingView
+            label="Loading"
             style={[styles.content, styles.skeleton]}
           >
             <Skeleton width="70%" height={PHOTO_SIZE} radius={radii.button} />
             <Skeleton height={80} radius={radii.button} />
             <Skeleton height={80} radius={radii.button} />
-          </View>
+          </LoadingView>
         }
       />
     </Screen>

@@ -48,7 +48,7 @@ export const ScoreRing = ({ score }: ScoreRingProps) => {
             {...CIRCLE_PROPS}
             stroke={colors[getScoreColor(score)]}
             strokeDasharray={[arcLength, CIRCUMFERENCE]}
-            strokeLinecap="round"
+            strokeLinecap={score > 0 ? 'round' : 'butt'}
           />
         </Svg>
       </View>

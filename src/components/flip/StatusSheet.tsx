@@ -62,6 +62,15 @@ export const StatusSheet = ({ savedFlip, onClose }: StatusSheetProps) => {
         )
       }
     >
+      {savedFlip.status === 'sold' && (
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          style={styles.warning}
+        >
+          Another status takes this sale out of your profit.
+        </AppText>
+      )}
       <View role="radiogroup" aria-label="Status">
         {FLIP_STATUSES.map(status => {
           const isCurrent = status === savedFlip.status;
@@ -101,6 +110,7 @@ export const StatusSheet = ({ savedFlip, onClose }: StatusSheetProps) => {
 };
 
 const styles = StyleSheet.create({
+  warning: { marginBottom: spacing.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -26,10 +26,6 @@ export const sumAmounts = (...amountsGBP: number[]): number =>
 export const formatMoney = (amountGBP: number): string =>
   formatAmount(amountGBP, penceFormat);
 
-/** For running text, where a line could break between the minus sign and "£". */
-export const formatInlineMoney = (amountGBP: number): string =>
-  formatMoney(amountGBP).replace(MINUS_SIGN, MINUS_SIGN + WORD_JOINER);
-
 /** Omits zero pence: "£345", "£44.46", "−£5". */
 export const formatPrice = (amountGBP: number): string =>
   formatAmount(
@@ -40,6 +36,10 @@ export const formatPrice = (amountGBP: number): string =>
 /** Shows the sign and pence: "+£69.10", "−£12.00". Zero has no sign. */
 export const formatProfit = (profitGBP: number): string =>
   (profitGBP > 0 ? '+' : '') + formatMoney(profitGBP);
+
+/** For running text, where a line could break between the sign and "£". */
+export const formatInlineProfit = (profitGBP: number): string =>
+  formatProfit(profitGBP).replace(/^[+−]/, sign => sign + WORD_JOINER);
 
 /** `roiPct` is null when the asking price is £0. */
 export const formatRoi = (roiPct: number | null): string => {

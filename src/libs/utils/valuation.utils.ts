@@ -8,7 +8,7 @@ import type {
 import { formatProfitCondition } from './issue.utils';
 import {
   convertToPence,
-  formatInlineMoney,
+  formatInlineProfit,
   formatPrice,
   formatRoi,
 } from './money.utils';
@@ -61,9 +61,9 @@ export const formatProfitRangeCaption = (
   if (!profitRange || profitRange.lowGBP === profitRange.highGBP) {
     return formatProfitCaption(valuation);
   }
-  const low = formatInlineMoney(profitRange.lowGBP);
-  const high = formatInlineMoney(profitRange.highGBP);
-  return `Likely between ${low} and ${high}${formatProfitCondition(issues)}`;
+  const low = formatInlineProfit(profitRange.lowGBP);
+  const high = formatInlineProfit(profitRange.highGBP);
+  return `Likely ${low} to ${high}${formatProfitCondition(issues)}`;
 };
 
 /** "55.5% ROI", or "ROI —" when `roiPct` is null. */

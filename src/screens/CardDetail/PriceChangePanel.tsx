@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
 import { spacing } from '../../libs/theme';
 import { formatProfitCondition } from '../../libs/utils/issue.utils';
-import { formatInlineMoney, formatPrice } from '../../libs/utils/money.utils';
+import { formatInlineProfit, formatPrice } from '../../libs/utils/money.utils';
 import { calculateProfitAtPrice } from '../../libs/utils/offer.utils';
 import {
   formatPriceChange,
@@ -39,7 +39,7 @@ export const PriceChangePanel = ({ savedFlip }: PriceChangePanelProps) => {
         </AppText>
         <AppText variant="footnote">
           Was {formatPrice(snapshot.askingGBP)}. Profit at the new price is{' '}
-          {formatInlineMoney(
+          {formatInlineProfit(
             calculateProfitAtPrice(snapshot, currentAskingGBP),
           )}
           {formatProfitCondition(snapshot.issues)}.

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavedFlipResponse } from '../../api';
@@ -7,6 +8,7 @@ import { AmountRow, TotalRow } from '../../components/flip/AmountRow';
 import { ProfitText } from '../../components/flip/ProfitText';
 import { SplitRow } from '../../components/flip/SplitRow';
 import { StatusChip } from '../../components/flip/StatusChip';
+import { StatusSheet } from '../../components/flip/StatusSheet';
 import { Panel } from '../../components/Panel';
 import { spacing } from '../../libs/theme';
 import { formatShortDate } from '../../libs/utils/date.utils';
@@ -21,10 +23,29 @@ interface SavedFlipRecordProps {
   savedFlip: SavedFlipResponse;
 }
 
+const StatusControl = ({ savedFlip }: SavedFlipRecordProps) => {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <StatusChip
+        status={savedFlip.status}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <StatusSheet
+          savedFlip={savedFlip}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
 /** The status and amounts that the user has recorded, above the snapshot. */
 export const SavedFlipRecord = ({ savedFlip }: SavedFlipRecordProps) => (
   <Panel style={styles.panel}>
-    <SplitRow trailing={<StatusChip savedFlip={savedFlip} />}>
+    <SplitRow trailing={<StatusControl savedFlip={savedFlip} />}>
       <AppText variant="subheadStrong">
         {formatLatestStep(savedFlip) ?? formatSavedDay(savedFlip)}
       </AppText>

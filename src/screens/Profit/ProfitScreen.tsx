@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { MonthBars } from '../../components/flip/MonthBars';
 import { TaxYearTotal } from '../../components/flip/TaxYearTotal';
 import { Header } from '../../components/Header';
+import { LoadingView } from '../../components/LoadingView';
 import { Panel } from '../../components/Panel';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -21,16 +22,11 @@ import { RecentSales } from './RecentSales';
 import { StockTotals } from './StockTotals';
 
 const ProfitSkeleton = () => (
-  <View
-    accessible
-    role="progressbar"
-    aria-label="Loading your profit"
-    style={styles.skeleton}
-  >
+  <LoadingView label="Loading your profit" style={styles.skeleton}>
     <Skeleton height={220} radius={radii.panel} />
     <Skeleton width="35%" height={20} />
     <Skeleton height={80} radius={radii.panel} />
-  </View>
+  </LoadingView>
 );
 
 export const ProfitScreen = ({ navigation }: RootScreenProps<'Profit'>) => {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Divider } from '../../components/Divider';
 import { ProfitText } from '../../components/flip/ProfitText';
 import { SplitRow } from '../../components/flip/SplitRow';
-import { formatInlineMoney } from '../../libs/utils/money.utils';
+import { formatInlineProfit } from '../../libs/utils/money.utils';
 
 interface ResultRowProps {
   title: string;
@@ -27,7 +27,7 @@ export const ResultRow = ({
         <>
           <ProfitText profitGBP={profitGBP} />
           <AppText variant="footnote" color="textSecondary" tabular>
-            Estimate {formatInlineMoney(estimatedProfitGBP)}
+            Estimate {formatInlineProfit(estimatedProfitGBP)}
           </AppText>
         </>
       }

@@ -14,7 +14,7 @@ import { Panel } from '../../components/Panel';
 import { useUpdateSavedFlip } from '../../libs/hooks/useUpdateSavedFlip';
 import { spacing } from '../../libs/theme';
 import { formatAmountInput, parseAmount } from '../../libs/utils/amount.utils';
-import { formatInlineMoney } from '../../libs/utils/money.utils';
+import { formatInlineProfit } from '../../libs/utils/money.utils';
 import { showToast } from '../../libs/utils/toast.utils';
 import {
   calculateSaleProfit,
@@ -78,7 +78,7 @@ export const SaleForm = ({ savedFlip }: SaleFormProps) => {
       title={SALE_FORM_TITLE}
       item={{
         title: savedFlip.title,
-        caption: `Estimated profit ${formatInlineMoney(snapshot.profitGBP)}`,
+        caption: `Estimated profit ${formatInlineProfit(snapshot.profitGBP)}`,
         photoUrl: savedFlip.listingSnapshot?.photoUrl ?? null,
       }}
       submitLabel="Save sale"

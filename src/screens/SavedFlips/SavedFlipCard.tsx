@@ -12,7 +12,7 @@ import { ProfitText } from '../../components/flip/ProfitText';
 import { StatusChip } from '../../components/flip/StatusChip';
 import { radii, spacing, useIsCompactLayout, useTheme } from '../../libs/theme';
 import { formatProfitCondition } from '../../libs/utils/issue.utils';
-import { formatInlineMoney, formatProfit } from '../../libs/utils/money.utils';
+import { formatInlineProfit, formatProfit } from '../../libs/utils/money.utils';
 import {
   formatFlipSummary,
   formatPriceChange,
@@ -31,12 +31,14 @@ const ACCESSIBILITY_ACTIONS = [
 interface SavedFlipCardProps {
   savedFlip: SavedFlipResponse;
   onOpen: () => void;
+  onChangeStatus: () => void;
   onDelete: () => void;
 }
 
 export const SavedFlipCard = ({
   savedFlip,
   onOpen,
+  onChangeStatus,
   onDelete,
 }: SavedFlipCardProps) => {
   const { colors } = useTheme();
@@ -119,11 +121,11 @@ export const SavedFlipCard = ({
             ) : null}
             {actualProfitGBP !== null && (
               <AppText variant="caption" color="textSecondary">
-                Estimate {formatInlineMoney(snapshot.profitGBP)}
+                Estimate {formatInlineProfit(snapshot.profitGBP)}
               </AppText>
             )}
           </View>
-          <StatusChip savedFlip={savedFlip} />
+          <StatusChip status={savedFlip.status} onPress={onChangeStatus} />
         </View>
       </View>
     </Pressable>

@@ -8,6 +8,7 @@ import Swipeable, {
 import type { SavedFlipResponse } from '../../api';
 import { Button } from '../../components/Button';
 import { DeleteFlipDialog } from '../../components/flip/DeleteFlipDialog';
+import { StatusSheet } from '../../components/flip/StatusSheet';
 import { useSavedFlipDeletion } from '../../libs/hooks/useSavedFlipDeletion';
 import { radii, spacing } from '../../libs/theme';
 import { SavedFlipCard } from './SavedFlipCard';
@@ -21,6 +22,7 @@ export const SavedFlipRow = memo(({ savedFlip }: SavedFlipRowProps) => {
   const navigation = useNavigation();
   const deletion = useSavedFlipDeletion(savedFlip);
   const [isSwiped, setIsSwiped] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
@@ -65,9 +67,16 @@ export const SavedFlipRow = memo(({ savedFlip }: SavedFlipRowProps) => {
         <SavedFlipCard
           savedFlip={savedFlip}
           onOpen={handleOpen}
+          onChangeStatus={() => setIsSheetOpen(true)}
           onDelete={deletion.requestDeletion}
         />
       </Swipeable>
+      {isSheetOpen && (
+        <StatusSheet
+          savedFlip={savedFlip}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
       <DeleteFlipDialog title={savedFlip.title} deletion={deletion} />
     </View>
   );

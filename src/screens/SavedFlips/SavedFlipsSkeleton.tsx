@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LoadingView } from '../../components/LoadingView';
 import { Skeleton } from '../../components/Skeleton';
 import { radii, spacing } from '../../libs/theme';
 import { MIN_ROW_HEIGHT } from './SavedFlipCard';
@@ -9,12 +10,7 @@ interface SavedFlipsSkeletonProps {
 }
 
 export const SavedFlipsSkeleton = ({ rowCount }: SavedFlipsSkeletonProps) => (
-  <View
-    accessible
-    role="progressbar"
-    aria-label="Loading saved flips"
-    style={styles.list}
-  >
+  <LoadingView label="Loading saved flips" style={styles.list}>
     {Array.from({ length: rowCount }, (_, index) => (
       <View key={index} style={styles.row}>
         <Skeleton width="28%" height={MIN_ROW_HEIGHT} radius={radii.panel} />
@@ -25,7 +21,7 @@ export const SavedFlipsSkeleton = ({ rowCount }: SavedFlipsSkeletonProps) => (
         </View>
       </View>
     ))}
-  </View>
+  </LoadingView>
 );
 
 const styles = StyleSheet.create({

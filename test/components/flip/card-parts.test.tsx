@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Dimensions, Image } from 'react-native';
 
 import { FigureRow } from '../../../src/components/flip/FigureRow';
 import { ListingPhoto } from '../../../src/components/flip/ListingPhoto';
@@ -50,4 +50,21 @@ test('a photo that fails to load becomes the placeholder', () => {
   fireEvent(screen.UNSAFE_getByType(Image), 'error');
 
   expect(screen.getByLabelText('Photo unavailable')).toBeOnTheScreen();
+});
+
+test('a narrow locked row with long amounts blurs both costs as one', () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } });
+  const valuation = buildLockedValuation({ soldMedianGBP: 28_499.99 });
+
+  render(<FigureRow valuation={valuation} onUnlock={jest.fn()} />);
+
+  expect(screen.root).toHaveTextContent(
+    'Sold for£28,499.99Asking−£100CostsUnlock',
+  );
+});
+
+test('a photo is decoded at its displayed size', () => {
+  render(<ListingPhoto photoUrl="https://photos.example/large.jpg" />);
+
+  expect(screen.UNSAFE_getByType(Image).props.resizeMethod).toBe('resize');
 });

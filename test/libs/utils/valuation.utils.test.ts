@@ -19,14 +19,14 @@ test.each([
 });
 
 test.each([
-  [{}, 'Likely between £60.38 and £77.82'],
+  [{}, 'Likely +\u2060£60.38 to +\u2060£77.82'],
   [
     { issues: ['faulty_words'] },
-    'Likely between £60.38 and £77.82 if it works',
+    'Likely +\u2060£60.38 to +\u2060£77.82 if it works',
   ],
   [
     { profitRange: { lowGBP: -4, highGBP: 9 } },
-    'Likely between −\u2060£4.00 and £9.00',
+    'Likely −\u2060£4.00 to +\u2060£9.00',
   ],
   [
     { profitRange: { lowGBP: 69.1, highGBP: 69.1 } },

@@ -35,7 +35,7 @@ test('shows a price drop beside the unchanged snapshot', async () => {
 
   expect(screen.getByText('Price dropped to £80')).toBeOnTheScreen();
   expect(
-    screen.getByText('Was £100. Profit at the new price is £89.10.'),
+    screen.getByText('Was £100. Profit at the new price is +\u2060£89.10.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('+£69.10')).toBeOnTheScreen();
 });

@@ -127,3 +127,13 @@ test("deleting a sold record updates the tax year's profit", async () => {
   expect(screen.queryByText('Canon EOS 250D')).toBeNull();
   expect(screen.getByText('£323.80')).toBeOnTheScreen();
 });
+
+test('warns that another status removes a sale from the profit', async () => {
+  await renderFlips(buildSoldFlip());
+
+  await pressButton('Status: Sold');
+
+  expect(
+    screen.getByText(/takes this sale out of your profit/),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { ValuationResponse } from '../../../api';
+import { isProfitConditional } from '../../../libs/utils/issue.utils';
 import { formatMoney } from '../../../libs/utils/money.utils';
 import {
   formatFeeRate,
@@ -19,7 +20,10 @@ interface ProfitBreakdownProps {
 
 export const ProfitBreakdown = ({ valuation }: ProfitBreakdownProps) => {
   const { feeRate, parcelBand, profitGBP, roiPct } = valuation;
-  const outcome = profitGBP < 0 ? 'You lose' : 'You keep';
+  const profitLabel = isProfitConditional(valuation.issues)
+    ? 'If it works'
+    : 'You keep';
+  const outcome = profitGBP < 0 ? 'You lose' : profitLabel;
   return (
     <Panel style={styles.panel}>
       <AmountRow

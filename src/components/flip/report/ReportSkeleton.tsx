@@ -1,16 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../../libs/theme';
+import { LoadingView } from '../../LoadingView';
 import { Skeleton } from '../../Skeleton';
 import { PLOT_HEIGHT } from './sales-plot.utils';
 
 export const ReportSkeleton = () => (
-  <View
-    accessible
-    role="progressbar"
-    aria-label="Loading"
-    style={styles.skeleton}
-  >
+  <LoadingView label="Loading" style={styles.skeleton}>
     <Skeleton width="80%" height={24} />
     <Skeleton width="50%" height={14} />
     <View style={styles.headline}>
@@ -20,7 +16,7 @@ export const ReportSkeleton = () => (
     <Skeleton height={180} radius={radii.panel} />
     <Skeleton width="45%" height={20} style={styles.sectionTitle} />
     <Skeleton height={PLOT_HEIGHT} radius={radii.panel} />
-  </View>
+  </LoadingView>
 );
 
 const styles = StyleSheet.create({

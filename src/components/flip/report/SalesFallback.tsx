@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-
 import { radii } from '../../../libs/theme';
+import { LoadingView } from '../../LoadingView';
 import { Panel } from '../../Panel';
 import { Skeleton } from '../../Skeleton';
 import { Note } from '../Note';
@@ -13,9 +12,9 @@ interface SalesFallbackProps {
 /** Replaces the plot and the list, which a cached page's valuation omits. */
 export const SalesFallback = ({ isLoading }: SalesFallbackProps) =>
   isLoading ? (
-    <View accessible role="progressbar" aria-label="Loading sales">
+    <LoadingView label="Loading sales">
       <Skeleton height={PLOT_HEIGHT} radius={radii.panel} />
-    </View>
+    </LoadingView>
   ) : (
     <Panel>
       <Note icon="cloud-offline-outline">Reconnect to see these sales.</Note>

@@ -43,7 +43,7 @@ test('shows the likely profit range', () => {
   renderReport();
 
   expect(
-    screen.getByText('Likely between £60.38 and £77.82'),
+    screen.getByText('Likely +\u2060£60.38 to +\u2060£77.82'),
   ).toBeOnTheScreen();
 });
 
@@ -174,4 +174,10 @@ test('shows the estimate notice', () => {
   renderReport();
 
   expect(screen.getByText(/Profits are estimates/)).toBeOnTheScreen();
+});
+
+test("makes a faulty item's total conditional", () => {
+  renderReport({ issues: ['faulty_words'] });
+
+  expect(screen.getByText('If it works · 69.1% ROI')).toBeOnTheScreen();
 });
