@@ -1,9 +1,20 @@
 """Settings read from environment variables."""
 
-from typing import Literal
+from email.utils import parseaddr
+from typing import Annotated, Literal
 
-from pydantic import PositiveInt, SecretStr
+from pydantic import AfterValidator, Field, HttpUrl, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+def _normalize_base_url(url: str) -> str:
+    return str(HttpUrl(url)).rstrip("/")
+
+
+def _validate_sender(sender: str) -> str:
+    if "@" not in parseaddr(sender)[1]:
+        raise ValueError(f"must hold one email address, got {sender!r}")
+    return sender
 
 
 class DatabaseSettings(BaseSettings):
@@ -19,12 +30,12 @@ class Settings(DatabaseSettings):
     """What the API server and the worker need."""
 
     secret_key: SecretStr
-    public_url: str = "http://localhost:8000"
+    public_url: Annotated[str, AfterValidator(_normalize_base_url)] = "http://localhost:8000"
     trusted_proxies: str = "127.0.0.1,::1"
 
     smtp_host: str
-    smtp_port: int
-    smtp_sender: str
+    smtp_port: int = Field(ge=1, le=65535)
+    smtp_sender: Annotated[str, AfterValidator(_validate_sender)]
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None

@@ -12,8 +12,6 @@ OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
 
 if __name__ == "__main__":
     # The description depends on no setting, and creating the app opens no connection.
-    settings = Settings(
-        database_url="postgresql://", secret_key="", smtp_host="", smtp_port=0, smtp_sender=""
-    )
+    settings = Settings.model_construct(database_url="postgresql://")
     app = create_app(settings, Adapters(mailer=SmtpMailer(settings)))
     OUTPUT_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n")

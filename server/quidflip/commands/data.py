@@ -10,11 +10,12 @@ import typer
 from sqlmodel import Session, text
 
 from quidflip.clock import get_current_time
+from quidflip.commands.progress import show_progress_bar
 from quidflip.commands.support import (
     exit_with_error,
     open_engine,
     open_session,
-    show_progress_bar,
+    require_known_revision,
 )
 from quidflip.database import migrate_database
 from quidflip.marketplace.importing.csv_reader import InvalidFileError
@@ -44,6 +45,7 @@ FileImporter = Callable[[Session, Path, datetime, ImportReporter], ImportSummary
 def apply_migrations() -> None:
     """Create or upgrade the database schema."""
     with open_engine() as engine:
+        require_known_revision(engine)
         migrate_database(engine)
     typer.echo("The database schema is up to date.")
 

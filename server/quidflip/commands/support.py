@@ -1,19 +1,18 @@
-"""Settings, database access, errors and progress bars for every command."""
+"""Opens a command's settings and database, and reports each failure as one line."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import NoReturn, TypeVar
 
+import psycopg
 import typer
 from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings
-from rich.console import Console
-from rich.progress import MofNCompleteColumn, Progress
-from sqlalchemy import Engine
-from sqlalchemy.exc import ArgumentError, OperationalError
+from sqlalchemy import Engine, event
+from sqlalchemy.exc import ArgumentError, DBAPIError, OperationalError, ProgrammingError
 from sqlmodel import Session
 
 from quidflip.database import ALEMBIC_CONFIG_PATH, create_database_engine
@@ -34,9 +33,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         messages = []
         for details in error.errors():
             name = "_".join(map(str, details["loc"])).upper() or "a setting"
-            problem = (
-                "is not set" if details["type"] == "missing" else f"is invalid: {details['msg']}"
-            )
+            cause = details["msg"].removeprefix("Value error, ")
+            problem = "is not set" if details["type"] == "missing" else f"is invalid: {cause}"
             messages.append(f"{name} {problem}")
         exit_with_error("; ".join(messages))
 
@@ -49,11 +47,14 @@ def open_engine() -> Iterator[Engine]:
         engine = create_database_engine(database_url)
     except (ArgumentError, ValueError):
         exit_with_error("DATABASE_URL must have the form postgresql://user:password@host/database")
+    # Before SQLAlchemy's own first query, which fails on an SQL_ASCII database.
+    event.listen(engine, "connect", _require_utf8, insert=True)
     try:
         yield engine
     except OperationalError as error:
-        cause = str(error.orig).partition("\n")[0]
-        exit_with_error(f"the database at DATABASE_URL is unavailable: {cause}")
+        exit_with_error(f"the database at DATABASE_URL is unavailable: {_get_cause(error)}")
+    except ProgrammingError as error:
+        exit_with_error(f"the database at DATABASE_URL refused a statement: {_get_cause(error)}")
     finally:
         engine.dispose()
 
@@ -74,10 +75,19 @@ def check_database() -> None:
         _require_migrations(engine)
 
 
-def _require_migrations(engine: Engine) -> None:
-    head_revision = ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH)).get_current_head()
+def require_known_revision(engine: Engine) -> str | None:
+    """Return the schema's revision, or exit if a later release has migrated the database."""
     with engine.connect() as connection:
         revision = MigrationContext.configure(connection).get_current_revision()
+    known_revisions = [script.revision for script in _load_migration_scripts().walk_revisions()]
+    if revision is not None and revision not in known_revisions:
+        exit_with_error(f"the database schema is at revision {revision}, from a later release")
+    return revision
+
+
+def _require_migrations(engine: Engine) -> None:
+    head_revision = _load_migration_scripts().get_current_head()
+    revision = require_known_revision(engine)
     if revision != head_revision:
         exit_with_error(
             f"the database schema must be at revision {head_revision}, got {revision or 'none'};"
@@ -85,21 +95,16 @@ def _require_migrations(engine: Engine) -> None:
         )
 
 
-class ProgressBar:
-    def __init__(self, progress: Progress, description: str) -> None:
-        self._progress = progress
-        self._task_id = progress.add_task(description, total=None)
-
-    def report_progress(self, completed_count: int, total_count: int) -> None:
-        self._progress.update(self._task_id, completed=completed_count, total=total_count)
-
-    def report_error(self, message: str) -> None:
-        self._progress.console.out(message, highlight=False)
+def _load_migration_scripts() -> ScriptDirectory:
+    return ScriptDirectory.from_config(Config(ALEMBIC_CONFIG_PATH))
 
 
-@contextmanager
-def show_progress_bar(description: str) -> Iterator[ProgressBar]:
-    """Draw on standard error, which leaves standard output to the command's result."""
-    columns = (*Progress.get_default_columns(), MofNCompleteColumn())
-    with Progress(*columns, console=Console(stderr=True)) as progress:
-        yield ProgressBar(progress, description)
+def _require_utf8(connection: psycopg.Connection, _pool_entry: object) -> None:
+    encoding = connection.info.parameter_status("server_encoding")
+    if encoding != "UTF8":
+        connection.close()
+        exit_with_error(f"the database at DATABASE_URL must have the UTF8 encoding, got {encoding}")
+
+
+def _get_cause(error: DBAPIError) -> str:
+    return str(error.orig).partition("\n")[0]
