@@ -5,18 +5,27 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import islice
+from itertools import islice, pairwise
 from pathlib import Path
 from typing import TextIO
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_SEARCH_LINES = 30
 
-_SPLIT_AMOUNT_PATTERN = re.compile(r"(?:^|\0)£?\d{1,3}\0\d{3}(?:\.\d\d)?(?: ono)?\0")
+_SPLIT_AMOUNT_PATTERN = re.compile(r"£?\d{1,3},\d{3}(?:\.\d\d)?(?: ono)?")
+_AMOUNT_COLUMN_NAMES = ("priceGBP", "askingGBP")
+_PROSE_COLUMN_NAMES = ("condition", "description")
 
 
 class InvalidFileError(Exception):
     """The file as a whole cannot be read safely."""
+
+
+class EncodingError(InvalidFileError):
+    def __init__(self, byte: int) -> None:
+        super().__init__(
+            f'the encoding must be UTF-8, got byte 0x{byte:02X}; save the file as "CSV UTF-8"'
+        )
 
 
 @dataclass(frozen=True)
@@ -57,10 +66,7 @@ def read_csv_rows(path: Path, columns: ColumnSpec) -> Iterator[CsvRow]:
         with path.open(encoding="utf-8-sig", newline="") as csv_file:
             yield from _read_data_rows(csv_file, _read_header(csv_file, columns))
     except UnicodeDecodeError as error:
-        raise InvalidFileError(
-            f"the encoding must be UTF-8, got byte 0x{error.object[error.start]:02X};"
-            ' save the file as "CSV UTF-8"'
-        ) from error
+        raise EncodingError(error.object[error.start]) from error
 
 
 def _read_header(csv_file: TextIO, columns: ColumnSpec) -> _Header:
@@ -68,6 +74,9 @@ def _read_header(csv_file: TextIO, columns: ColumnSpec) -> _Header:
     name_by_key = {_normalize_name(name): name for name in columns.names}
     missing_names = columns.find_missing_names([])
     for row_number, line in enumerate(islice(csv_file, MAX_HEADER_SEARCH_LINES), start=1):
+        if "\0" in line:
+            # UTF-16 without a byte order mark decodes without an error.
+            raise EncodingError(0)
         for delimiter in DELIMITERS:
             line_start = line[: csv.field_size_limit()]
             cells = next(csv.reader([line_start], delimiter=delimiter, skipinitialspace=True))
@@ -109,10 +118,9 @@ def _read_data_rows(csv_file: TextIO, header: _Header) -> Iterator[CsvRow]:
 
 def _build_row(row_number: int, cells: list[str], header: _Header) -> CsvRow:
     column_count = len(header.names)
-    # Empty surplus cells are harmless, unless an unquoted "1,250" has pushed one out.
-    if len(cells) > column_count and (
-        "".join(cells[column_count:]).strip() or _SPLIT_AMOUNT_PATTERN.search("\0".join(cells))
-    ):
+    if header.delimiter == "," and (amount := _find_split_amount(cells, header)):
+        return CsvRow(row_number, {}, f"an amount with a comma must be quoted, got {amount!r}")
+    if "".join(cells[column_count:]).strip():
         return CsvRow(
             row_number,
             {},
@@ -121,3 +129,14 @@ def _build_row(row_number: int, cells: list[str], header: _Header) -> CsvRow:
         )
     values = {name: cell for name, cell in zip(header.names, cells, strict=False) if name}
     return CsvRow(row_number, values)
+
+
+def _find_split_amount(cells: list[str], header: _Header) -> str | None:
+    """Return an unquoted "£1,250" that makes a surplus cell or puts "250" in a prose column."""
+    has_surplus_cell = len(cells) > len(header.names)
+    name_pairs = pairwise([*header.names, None])
+    for (name, next_name), cell_pair in zip(name_pairs, pairwise(cells), strict=False):
+        if name in _AMOUNT_COLUMN_NAMES and (has_surplus_cell or next_name in _PROSE_COLUMN_NAMES):
+            amount = ",".join(cell_pair)
+            return amount if _SPLIT_AMOUNT_PATTERN.fullmatch(amount) else None
+    return None

@@ -53,22 +53,33 @@ def test_inch_mark_in_an_unquoted_value_stays_text(read_rows):
     assert row.values["title"] == 'Dell 24" monitor'
 
 
-def test_unquoted_thousands_separator_is_a_row_error(read_rows):
-    [row] = read_rows("title,soldAt,priceGBP\nMacBook,2027-01-02,£1,250\n")
+def test_surplus_value_is_a_row_error(read_rows):
+    [row] = read_rows(HEADER + "PS5, boxed,310,2027-01-02\n")
 
     assert row.error == "must have 3 values, got 4; quote any value that contains ','"
 
 
-def test_unquoted_thousands_separator_before_an_empty_column_is_a_row_error(read_rows):
-    [row] = read_rows("title,soldAt,priceGBP,condition\nMacBook,2027-01-02,£1,250,\n")
+@pytest.mark.parametrize(
+    ("header_end", "row_end"), [("", ""), (",id", ","), (",condition", ","), (",condition", "")]
+)
+def test_unquoted_thousands_separator_is_a_row_error(read_rows, header_end, row_end):
+    [row] = read_rows(f"title,soldAt,priceGBP{header_end}\nMacBook,2027-01-02,£1,250{row_end}\n")
 
-    assert row.error.startswith("must have 4 values, got 5")
+    assert row.error == "an amount with a comma must be quoted, got '£1,250'"
 
 
-@pytest.mark.parametrize("encoding", ["cp1252", "utf-16"])
-def test_other_encoding_is_refused(read_rows, encoding):
+def test_amount_before_a_three_digit_id_is_no_error(read_rows):
+    [row] = read_rows("title,soldAt,priceGBP,id\nPS5 game,2027-01-02,15,250\n")
+
+    assert (row.values["priceGBP"], row.values["id"]) == ("15", "250")
+
+
+@pytest.mark.parametrize(
+    ("encoding", "price"), [("cp1252", "£310"), ("utf-16", "310"), ("utf-16-le", "310")]
+)
+def test_other_encoding_is_refused(read_rows, encoding, price):
     with pytest.raises(InvalidFileError, match="encoding must be UTF-8"):
-        read_rows(HEADER + "PS5,£310,2027-01-02\n", encoding)
+        read_rows(HEADER + f"PS5,{price},2027-01-02\n", encoding)
 
 
 @pytest.mark.parametrize(
