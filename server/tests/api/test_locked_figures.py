@@ -12,18 +12,8 @@ from tests.api.operations import (
     send_request,
 )
 from tests.factories.accounts import create_auth_headers, create_user
+from tests.support.responses import PUBLIC_FIGURES
 
-UNLOCKED_FIELDS = {
-    "id",
-    "matchedQuery",
-    "askingGBP",
-    "soldMedianGBP",
-    "profitGBP",
-    "roiPct",
-    "flipScore",
-    "issues",
-    "computedAt",
-}
 # The reference card's fees and fee rate, under any field name and in any format.
 LOCKED_AMOUNT_PATTERN = re.compile(r"\b25\.90?\b|\b0\.128\b")
 
@@ -48,7 +38,7 @@ def find_locked_figures(response, messages=()):
 
     if response.content:
         response.json(object_hook=inspect_object)
-    return figures - UNLOCKED_FIELDS
+    return figures - PUBLIC_FIGURES
 
 
 def test_subscriber_receives_the_lockable_figures(client, activity):

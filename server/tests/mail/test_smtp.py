@@ -9,8 +9,9 @@ from pydantic import SecretStr
 from quidflip.auth.emails import build_code_email
 from quidflip.mail.mailer import MailError, RecipientRefusedError
 from quidflip.mail.smtp import SmtpMailer
+from scripts.processes import LOOPBACK_HOST, find_free_port
 from tests.support.sign_in import EMAIL, extract_code
-from tests.support.smtp_server import LOOPBACK_HOST, find_free_port, run_smtp_server
+from tests.support.smtp_server import run_smtp_server
 
 
 @pytest.fixture

@@ -1,17 +1,11 @@
 import asyncio
-import socket
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from types import SimpleNamespace
 
 from aiosmtpd.controller import Controller
 
-LOOPBACK_HOST = "127.0.0.1"
-
-
-def find_free_port():
-    with socket.create_server((LOOPBACK_HOST, 0)) as server_socket:
-        return server_socket.getsockname()[1]
+from scripts.processes import LOOPBACK_HOST, find_free_port
 
 
 class SmtpInbox:

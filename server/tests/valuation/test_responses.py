@@ -2,6 +2,7 @@ from datetime import date
 from decimal import Decimal
 
 from quidflip.valuation.responses import withhold_locked_figures
+from tests.support.responses import PUBLIC_FIGURES
 
 
 def test_break_even_is_the_median_after_fees_and_postage(build_response):
@@ -45,14 +46,4 @@ def test_long_sale_history_is_sampled_across_the_whole_period(build_response):
 def test_locked_response_holds_only_the_free_figures(build_response):
     response = withhold_locked_figures(build_response())
 
-    assert set(response.model_dump(by_alias=True, exclude_none=True)) == {
-        "id",
-        "matchedQuery",
-        "askingGBP",
-        "soldMedianGBP",
-        "profitGBP",
-        "roiPct",
-        "flipScore",
-        "issues",
-        "computedAt",
-    }
+    assert set(response.model_dump(by_alias=True, exclude_none=True)) == PUBLIC_FIGURES
