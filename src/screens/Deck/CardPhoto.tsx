@@ -24,7 +24,7 @@ const SCRIM_STOPS = [
   { offset: 1, opacity: 0.78 },
 ];
 // A shorter photo has room for one row of chips above the title.
-const MIN_WRAPPED_CHIPS_HEIGHT = 200;
+const MIN_WRAPPED_CHIPS_HEIGHT = 260;
 
 interface CardPhotoProps {
   card: Card;
