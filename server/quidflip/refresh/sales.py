@@ -7,8 +7,10 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from itertools import chain
 
+from psycopg.errors import LockNotAvailable
 from sqlalchemy import ColumnElement, exists
-from sqlmodel import Session, col, delete, select
+from sqlalchemy.exc import OperationalError
+from sqlmodel import Session, col, delete, func, select, text
 
 from quidflip.bulk import build_bulk_insert, is_any_of
 from quidflip.clock import get_london_date
@@ -65,7 +67,9 @@ def fetch_sales_for_queries(
     if not stale_queries or is_source_paused(session, SourceName.SALES, now):
         return stale_queries
 
-    claimed_queries = _claim_queries(session, stale_queries, now)
+    claimed_queries = _claim_queries(session, stale_queries, now, timeout_seconds)
+    if claimed_queries is None:
+        return stale_queries
     result = _request_sales(source, claimed_queries, timeout_seconds)
     for error in result.errors:
         logger.warning("sales request failed: %s", error)
@@ -108,8 +112,10 @@ def _delete_fetches(session: Session, condition: ColumnElement[bool]) -> None:
     session.exec(delete(SalesFetch).where(col(SalesFetch.query).in_(queries)))
 
 
-def _claim_queries(session: Session, queries: Collection[str], now: datetime) -> set[str]:
-    """Lock and return the queries that are still stale.
+def _claim_queries(
+    session: Session, queries: Collection[str], now: datetime, timeout_seconds: float
+) -> set[str] | None:
+    """Lock and return the queries that are still stale, or None after timeout_seconds.
 
     A concurrent claim waits for this transaction, and then finds the sales stored.
     """
@@ -119,7 +125,16 @@ def _claim_queries(session: Session, queries: Collection[str], now: datetime) ->
         set_={"fetched_at": now},
         where=col(SalesFetch.fetched_at) <= now - MAX_SALES_AGE,
     )
-    return set(session.scalars(claim.returning(col(SalesFetch.query))))
+    try:
+        with session.begin_nested():
+            session.exec(select(func.set_config("lock_timeout", f"{timeout_seconds}s", True)))
+            claimed_queries = set(session.scalars(claim.returning(col(SalesFetch.query))))
+            session.connection().execute(text("SET LOCAL lock_timeout = DEFAULT"))
+    except OperationalError as error:
+        if isinstance(error.orig, LockNotAvailable):
+            return None
+        raise
+    return claimed_queries
 
 
 def _request_sales(

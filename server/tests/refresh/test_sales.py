@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlmodel import select
+from sqlmodel import Session, select
 from werkzeug import Response
 
 from quidflip.marketplace.models import Sale
@@ -47,6 +47,13 @@ def test_sale_dated_in_the_future_is_not_stored(feed, session, clock, fetch_sale
     fetch_sales()
 
     assert session.exec(select(Sale.sold_at)).all() == [today]
+
+
+def test_wait_for_another_process_ends_at_the_timeout(engine, adapters, clock, fetch_sales):
+    with Session(engine) as other_session:
+        fetch_stale_sales(other_session, adapters.sold_source, [REFERENCE_TITLE], clock.now)
+
+        assert fetch_sales(timeout_seconds=0.1) is False
 
 
 def test_product_without_sales_is_not_fetched_again(feed, fetch_sales):
