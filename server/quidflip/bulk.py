@@ -1,7 +1,6 @@
-"""Building blocks for statements that write many rows at once."""
+"""Statements, conditions and keys for writing many rows at once."""
 
 from collections.abc import Collection, Mapping, Sequence
-from enum import StrEnum
 from hashlib import blake2b
 from uuid import UUID
 
@@ -10,7 +9,6 @@ from sqlalchemy import (
     ARRAY,
     JSON,
     ColumnElement,
-    Enum,
     TableValuedAlias,
     Text,
     any_,
@@ -58,16 +56,6 @@ def is_any_of(field: object, values: Collection[object]) -> ColumnElement[bool]:
     """Return `field IN values` with one array parameter, which has no limit on its length."""
     field_column: ColumnElement[object] = col(field).label(None)
     return field_column == any_(literal(list(values), ARRAY(field_column.type)))
-
-
-def build_enum_type(enum_class: type[StrEnum]) -> Enum:
-    """Return a text column type that stores enum_class's values, as their JSON form does."""
-    return Enum(
-        enum_class,
-        native_enum=False,
-        length=32,
-        values_callable=lambda members: [member.value for member in members],
-    )
 
 
 def calculate_digest(*values: object) -> UUID:

@@ -6,7 +6,7 @@ from sqlalchemy import Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Column, Field, SQLModel
 
-from quidflip.bulk import build_enum_type
+from quidflip.column_types import build_enum_type
 from quidflip.matching.results import NoMatchReason
 
 

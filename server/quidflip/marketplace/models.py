@@ -7,7 +7,7 @@ from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Column, Field, SQLModel
 
-from quidflip.bulk import build_enum_type
+from quidflip.column_types import build_enum_type
 
 
 class PendingReason(StrEnum):

@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, Index, SmallInteger, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, BIT, JSONB
 from sqlmodel import Column, Field, SQLModel
 
-from quidflip.bulk import build_enum_type
+from quidflip.column_types import build_enum_type
 from quidflip.deck.indexes import build_deck_indexes
 from quidflip.deck.signature import SIGNATURE_BIT_COUNT
 from quidflip.matching.categories import ParcelBand
