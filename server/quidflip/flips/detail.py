@@ -18,14 +18,15 @@ from quidflip.flips.access import (
 )
 from quidflip.flips.errors import NoValuationError
 from quidflip.flips.schemas import CardDetail
-from quidflip.flips.valuations import load_current_valuation, load_stored_valuation
+from quidflip.flips.valuations import load_stored_valuation
 from quidflip.valuation.evidence import load_evidence
+from quidflip.valuation.service import refresh_valuation
 
 
 def open_card(session: Session, user: User, listing_id: str, now: datetime) -> CardDetail:
     position = require_position(user)
     access = load_listing_access(session, user.id, listing_id)
-    current_valuation = load_current_valuation(session, access.listing, now)
+    current_valuation = refresh_valuation(session, access.listing, now)
     if current_valuation is None and not (access.is_unlocked or access.saved_flip_id):
         # Commit before raising: a rollback would return the withdrawn card to every deck.
         session.commit()

@@ -19,10 +19,10 @@ from quidflip.flips.errors import (
 )
 from quidflip.flips.models import CardView, Unlock
 from quidflip.flips.schemas import UnlockRequest, UnlockResponse
-from quidflip.flips.valuations import load_current_valuation
 from quidflip.marketplace.models import Listing
 from quidflip.marketplace.sources import ListingSource
 from quidflip.refresh.removals import confirm_listing
+from quidflip.valuation.service import refresh_valuation
 
 
 def unlock_card(
@@ -108,7 +108,7 @@ def _verify_card(
     """Raise unless the listing is still for sale and still makes a card."""
     confirm_listing(session, source, listing_id, now)
     listing = session.get_one(Listing, listing_id, populate_existing=True)
-    valuation = load_current_valuation(session, listing, now)
+    valuation = refresh_valuation(session, listing, now)
     # Commit before raising: a rollback would return the withdrawn card to every deck.
     session.commit()
     if listing.removed_at is not None:

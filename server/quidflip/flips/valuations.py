@@ -1,15 +1,12 @@
 """Chooses which of a listing's valuations a request uses."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from quidflip.flips.errors import NoValuationError
-from quidflip.marketplace.models import Listing, PendingReason
 from quidflip.valuation.models import Valuation
-from quidflip.valuation.service import refresh_valuation
 
 _STORED_VALUATION_QUERY = (
     select(Valuation)
@@ -31,11 +28,3 @@ def load_stored_valuation(
     if valuation is None:
         raise NoValuationError(listing_id)
     return valuation
-
-
-def load_current_valuation(session: Session, listing: Listing, now: datetime) -> Valuation | None:
-    """Return a valuation of the listing as it is now, or None when it no longer makes a card."""
-    if listing.pending_reason is PendingReason.CHANGED:
-        # Wait for a worker that is valuing the edit: the stored figures are for the old listing.
-        session.refresh(listing, with_for_update={"key_share": True})
-    return refresh_valuation(session, listing, now)

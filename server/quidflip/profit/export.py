@@ -27,7 +27,7 @@ COLUMN_NAMES = (
     "Fees (£)",
     "Postage (£)",
     "Profit (£)",
-    "Estimated profit (£)",
+    "Estimated profit at asking price (£)",
     "Tax year",
 )
 
@@ -77,7 +77,7 @@ def _build_row(flip: SavedFlip, profit_gbp: Decimal | None) -> CsvRow:
         "Status": flip.status.capitalize(),
         "Date bought": flip.bought_on,
         "Price paid (£)": flip.paid_gbp,
-        "Estimated profit (£)": flip.estimated_profit_gbp,
+        "Estimated profit at asking price (£)": flip.estimated_profit_gbp,
     }
     if flip.status is FlipStatus.SOLD and flip.sold_on is not None:
         row |= {

@@ -1,16 +1,6 @@
 import pytest
 
-PUBLIC_FIGURES = {
-    "id",
-    "matchedQuery",
-    "askingGBP",
-    "soldMedianGBP",
-    "profitGBP",
-    "roiPct",
-    "flipScore",
-    "issues",
-    "computedAt",
-}
+from tests.support.responses import PUBLIC_FIGURES
 
 VALUATION_READERS = {
     "deck": lambda user, _card: user.get_deck()["cards"][0]["valuation"],

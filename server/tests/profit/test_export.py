@@ -52,7 +52,7 @@ def test_sale_row_holds_the_users_figures(client, mailer, create_record):
             "Fees (£)": "27.18",
             "Postage (£)": "5.00",
             "Profit (£)": "-22.18",
-            "Estimated profit (£)": "69.10",
+            "Estimated profit at asking price (£)": "69.10",
             "Tax year": "2025/26",
         }
     ]
