@@ -5,11 +5,11 @@ from collections.abc import Callable
 from sqlmodel import Session, func, select
 
 from quidflip.bulk import RowValues, update_rows
+from quidflip.marketplace.invalidation import mark_listings_outdated_in_batches
 from quidflip.marketplace.models import Listing, Sale
 from quidflip.marketplace.service import (
     build_listing_title_keys,
     build_sale_title_keys,
-    mark_listings_outdated,
 )
 
 BATCH_SIZE = 2_000
@@ -42,4 +42,4 @@ def rebuild_title_keys(session: Session, report_progress: Callable[[int, int], N
             last_id = rows[-1][0]
             completed_count += len(rows)
             report_progress(completed_count, total_count)
-    mark_listings_outdated(session)
+    mark_listings_outdated_in_batches(session)

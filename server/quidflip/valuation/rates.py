@@ -5,8 +5,8 @@ from decimal import Decimal
 
 from sqlmodel import Session, col, select
 
+from quidflip.marketplace.invalidation import mark_listings_outdated_in_batches
 from quidflip.marketplace.models import Listing
-from quidflip.marketplace.service import mark_listings_outdated
 from quidflip.matching.categories import ParcelBand, get_parcel_band
 from quidflip.valuation.models import DEFAULT_FEE_CATEGORY, FeeRate, PostageRate
 from quidflip.valuation.profit import SellingCosts
@@ -39,6 +39,6 @@ def load_rate_tables(session: Session) -> RateTables:
 def save_rate(session: Session, rate: FeeRate | PostageRate) -> None:
     """Store rate and make every listing that has a card, or is being valued, pending."""
     session.merge(rate)
-    mark_listings_outdated(
+    mark_listings_outdated_in_batches(
         session, col(Listing.no_card_reason).is_(None) | col(Listing.pending_reason).is_not(None)
     )

@@ -10,8 +10,8 @@ from sqlmodel import Session, col, select
 
 from quidflip.bulk import is_any_of
 from quidflip.clock import LONDON, get_london_date
+from quidflip.marketplace.invalidation import mark_listings_outdated_in_batches
 from quidflip.marketplace.models import Listing, PendingReason
-from quidflip.marketplace.service import mark_listings_outdated
 from quidflip.matching.results import NoMatch
 from quidflip.valuation.batch import value_batch
 from quidflip.valuation.calculation import Item, calculate_valuation
@@ -83,17 +83,19 @@ def value_item(
 
 
 def request_score_refresh(session: Session, now: datetime) -> None:
-    """Make every card that was last valued before today pending.
+    """Make every card that was last valued before today pending, and commit.
 
     Valuing it again updates its score and drops the sales that have left the 90-day window.
     """
     start_of_day = datetime.combine(get_london_date(now), time.min, LONDON)
-    outdated_ids = (
+    has_outdated_card = (
         select(DeckEntry.listing_id)
         .join(Valuation, col(Valuation.id) == DeckEntry.valuation_id)
-        .where(Valuation.computed_at < start_of_day)
+        .where(DeckEntry.listing_id == Listing.id, Valuation.computed_at < start_of_day)
+        .exists()
     )
-    mark_listings_outdated(session, col(Listing.id).in_(outdated_ids))
+    # IS TRUE keeps this a check per listing; as a join it would scan both tables for each batch.
+    mark_listings_outdated_in_batches(session, has_outdated_card.is_(True))
 
 
 def _value_listings(session: Session, condition: ColumnElement[bool], now: datetime) -> int:

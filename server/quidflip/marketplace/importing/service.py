@@ -25,8 +25,9 @@ from quidflip.marketplace.importing.rows import (
     parse_listing_row,
     parse_sale_row,
 )
+from quidflip.marketplace.invalidation import mark_listings_outdated_in_batches
 from quidflip.marketplace.records import InvalidRecordError, RecordT
-from quidflip.marketplace.service import mark_listings_outdated, upsert_listings, upsert_sales
+from quidflip.marketplace.service import upsert_listings, upsert_sales
 
 BATCH_SIZE = 1_000
 
@@ -69,7 +70,7 @@ def import_sale_file(
         session.commit()
     # Also when no sale changed: an interrupted run may have stored the changes already.
     if summary.imported_count:
-        mark_listings_outdated(session)
+        mark_listings_outdated_in_batches(session)
         session.commit()
     return summary
 
