@@ -3,7 +3,8 @@
 from quidflip.matching.parsing.offers import OfferKind
 from quidflip.matching.parsing.product_identity import Product
 from quidflip.matching.parsing.software import SOFTWARE_CATEGORIES
-from quidflip.matching.parsing.titles import ParsedTitle, parse_title
+from quidflip.matching.parsing.titles import ParsedTitle, parse_title, read_wording
+from quidflip.matching.respelling import list_replacements
 
 MIN_NAME_TERM_COUNT = 2
 MIN_DESCRIPTION_TERM_COUNT = 3
@@ -94,7 +95,8 @@ def build_product_key(title: str) -> str:
         [f"{name}={','.join(sorted(values))}" for name, values in parsed_title.details.items()],
         [product.kind, *sorted(parsed_title.conditions), parsed_title.display_name],
         parsed_title.mentions,
+        [replacement for _, replacement in list_replacements(title)],
         sorted(parsed_title.unverified_words),
-        sorted(parsed_title.wording.difference(parsed_title.mentions)),
+        [word for word in read_wording(title) if word not in parsed_title.mentions],
     )
     return "|".join(" ".join(field) for field in fields)

@@ -11,6 +11,8 @@ from quidflip.matching.lexing.vocabulary_files import CATEGORIES, get_entry_text
 from quidflip.matching.lexing.word_classes import classify_word
 
 _UNINDEXED_ROLES = frozenset({Role.SEPARATOR, Role.STOP, Role.WITH, Role.AND, Role.OR, Role.FOR})
+# Listings type "Mu-so" as "muso".
+_HYPHENATED_NAME_PATTERN = re.compile(r"\b([a-z]{1,3})-([a-z]{2,})\b")
 _CODE_STEM_PATTERN = re.compile(r"([a-z]+)(\d+)")
 
 
@@ -19,7 +21,7 @@ def tokenize_title(title: str) -> list[str]:
     words = scan_words(title)
     # The words are indexed singly too, so that "table" finds "table saw".
     word_terms = (LEXICON.get(word) or classify_word(word) for word in words if word.isalpha())
-    tokens: set[str] = set()
+    tokens = {"".join(pieces) for pieces in _HYPHENATED_NAME_PATTERN.findall(title.casefold())}
     for term in {*read_terms(title), *word_terms}:
         tokens.update(_list_term_tokens(term))
     return sorted(tokens)

@@ -187,3 +187,11 @@ def test_suggested_words_complete_a_vague_title_most_frequent_first():
     sales = build_sales("Apple iPhone 14 128GB") + build_sales("iPhone 15 Pro", [600] * 4)
 
     assert build_matcher(sales).suggest_words("iphone") == ("15 Pro", "14 128GB")
+
+
+def test_synonyms_of_a_condition_grade_share_their_price():
+    mint_sales = build_sales(f"{TITLE} pristine", [400, 410]) + build_sales(f"{TITLE} mint", [420])
+
+    match = match_title(f"{TITLE} immaculate", build_sales(TITLE) + mint_sales)
+
+    assert match.median_gbp == 410

@@ -50,3 +50,7 @@ def test_alias_prefix_names_the_product_when_only_an_alias_matched():
 )
 def test_alias_prefix_is_none_without_an_alias_match(query, title):
     assert get_alias_prefix(query, title) is None
+
+
+def test_hyphenated_name_is_also_indexed_as_one_word():
+    assert "muso" in tokenize_title("Naim Mu-so speaker")

@@ -13,6 +13,9 @@ MIN_SHARED_WORD_RATIO = 0.75
 MIN_FULL_NAME_WORD_COUNT = 2
 MIN_BARE_MODEL_LENGTH = 3
 
+# Goods that come in twos are sold with or without this word, so only the price can tell.
+_PAIR = frozenset({"pair"})
+
 
 class Relation(Enum):
     SAME = auto()
@@ -29,18 +32,20 @@ def compare_products(product: Product, mentions: frozenset[str], sale: Product) 
         return Relation.UNRELATED
     relation = _compare_names(product, mentions, sale)
     if not _is_same_type(product, sale):
-        has_same_model = bool(product.models and product.brands) and relation is Relation.SAME
-        return Relation.UNCERTAIN if has_same_model else Relation.OTHER_TYPE
+        is_named = product.models or len(product.distinctive_words) >= MIN_FULL_NAME_WORD_COUNT
+        has_same_name = is_named and product.brands and relation is Relation.SAME
+        return Relation.UNCERTAIN if has_same_name else Relation.OTHER_TYPE
     # A second brand is a board's maker in "MSI GeForce", but sets the price in "Scuf PS5 pad".
     is_model_decisive = product.category.is_model_sufficient or product.has_specific_model
     has_other_brand = bool(product.brands and sale.brands) and product.brands != sale.brands
-    if relation is Relation.SAME and has_other_brand and not is_model_decisive:
-        return Relation.UNCERTAIN
-    return relation
+    is_uncertain = _list_unshared_variants(product, sale) or (
+        has_other_brand and not is_model_decisive
+    )
+    return Relation.UNCERTAIN if relation is Relation.SAME and is_uncertain else relation
 
 
 def _compare_names(product: Product, mentions: frozenset[str], sale: Product) -> Relation:
-    if product.lines != sale.lines or product.variants != sale.variants:
+    if product.lines != sale.lines or _list_unshared_variants(product, sale) - _PAIR:
         return Relation.OTHER_VARIANT
     if not product.models:
         return _compare_without_model(product, mentions, sale)
@@ -51,11 +56,22 @@ def _compare_names(product: Product, mentions: frozenset[str], sale: Product) ->
     return Relation.UNCERTAIN if _can_omit_words(product) else Relation.OTHER_VARIANT
 
 
+def _list_unshared_variants(product: Product, sale: Product) -> frozenset[str]:
+    """Return the variants that one name lacks. A category may read a variant as a name word."""
+    return (product.variants ^ sale.variants).difference(product.words, sale.words)
+
+
 def _can_omit_words(product: Product) -> bool:
     """Return whether a sale's further words may be description. A game's words never are."""
     if product.categories[0] in SOFTWARE_CATEGORIES or product.category.is_colour_significant:
         return False
-    return bool(product.brands and (product.lines or product.distinctive_words))
+    return _has_full_name(product)
+
+
+def _has_full_name(product: Product) -> bool:
+    """Return whether a line or a distinctive word has a brand, a model or a second word."""
+    word_count = len(product.distinctive_words) + len(product.lines)
+    return word_count + bool(product.brands or product.models) >= MIN_FULL_NAME_WORD_COUNT
 
 
 def _are_compatible(values: frozenset[str], other_values: frozenset[str]) -> bool:
@@ -85,7 +101,10 @@ def _is_same_maker(product: Product, sale: Product) -> bool:
     if not _are_compatible(product.series, sale.series):
         return False
     if bool(product.brands) != bool(sale.brands):
-        return _is_recognisable_without_brand(product) and _is_recognisable_without_brand(sale)
+        has_listing_words = bool(sale.brands and product.distinctive_words and product.models)
+        return _is_recognisable_without_brand(product) and (
+            has_listing_words or _is_recognisable_without_brand(sale)
+        )
     return _are_compatible(product.brands, sale.brands)
 
 
@@ -124,6 +143,8 @@ def _is_type_implied(product: Product) -> bool:
 
 def _covers_words(mentions: frozenset[str], sale: Product) -> bool:
     """Return whether the listing mentions enough of the words in the sale's name."""
+    if not sale.brands and not mentions.issuperset(sale.distinctive_words[:1]):
+        return False  # The first word may be a brand that no file lists.
     return len(mentions.intersection(sale.words)) >= MIN_SHARED_WORD_RATIO * len(sale.words)
 
 
@@ -135,7 +156,8 @@ def _compare_without_model(product: Product, mentions: frozenset[str], sale: Pro
         return Relation.MORE_SPECIFIC
     if sale.models:
         # "LEGO Hogwarts Castle" names the set without its number.
-        is_named_in_full = len(product.distinctive_words) >= MIN_FULL_NAME_WORD_COUNT
+        min_word_count = 1 if product.category.model_pattern else MIN_FULL_NAME_WORD_COUNT
+        is_named_in_full = len(product.distinctive_words) >= min_word_count
         if not is_specific_code(sale.models[0]):
             return Relation.MORE_SPECIFIC
         if not is_named_in_full:

@@ -9,16 +9,16 @@ from quidflip.matching.comparing.prices import MIN_SALE_COUNT, calculate_median_
 from quidflip.matching.comparing.sales import ParsedSale
 
 MIN_LOG_PRICE_EFFECT = math.log(1.15)
-MIN_T_STATISTIC = 2.0
+MIN_T_STATISTIC = 1.5
 # Raising a valuation needs stronger evidence than lowering it.
-MIN_RAISING_T_STATISTIC = 3.0
+MIN_RAISING_T_STATISTIC = 2.5
 MIN_VARIANCE = 1e-6
 # A word that lowers the price further than this names other goods, not a worse condition.
 MIN_LOG_CONDITION_EFFECT = -math.log(1.7)
 # Prices are clipped to this distance from the median, so that one sale cannot make an effect.
 MAX_LOG_PRICE_OFFSET = math.log(2)
 # Groups grow with the sample, because among many sales some rare word always differs by chance.
-GROUP_SIZE_EXPONENT = 0.45
+GROUP_SIZE_EXPONENT = 0.3
 MAX_SPLIT_COUNT = 6
 
 
@@ -53,11 +53,13 @@ class SaleGroup:
         return group
 
     def _choose_word(self, wording: frozenset[str]) -> str | None:
-        return next((effect.word for effect in self._effects if effect.applies_to(wording)), None)
+        """Prefer a word of wording, because what a listing says tells more than what it omits."""
+        words = (effect.word for effect in self._effects if effect.applies_to(wording))
+        return max(words, key=lambda word: word in wording, default=None)
 
     def _get_child(self, word: str, *, has_word: bool) -> "SaleGroup":
         if (word, has_word) not in self._children:
-            sales = [sale for sale in self.sales if (word in sale.title.wording) == has_word]
+            sales = [sale for sale in self.sales if (word in sale.wording) == has_word]
             self._children[word, has_word] = SaleGroup(sales, self._min_size)
         return self._children[word, has_word]
 
@@ -71,7 +73,7 @@ def _measure_effects(sales: list[ParsedSale], min_group_size: int) -> list[WordE
     offsets = _calculate_offsets(sales)
     offsets_by_word = defaultdict(list)
     for sale, offset in zip(sales, offsets, strict=True):
-        for word in sale.title.wording:
+        for word in sale.wording:
             offsets_by_word[word].append(offset)
     total_variation = math.fsum(offset**2 for offset in offsets)
     effects = []

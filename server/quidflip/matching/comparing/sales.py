@@ -2,23 +2,29 @@
 
 import math
 from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
 from functools import lru_cache
 
 from quidflip.matching.lexing.lexer import read_terms
-from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE
+from quidflip.matching.lexing.scanner import SALE_CACHE_SIZE
 from quidflip.matching.lexing.terms import Role
 from quidflip.matching.listing_text import has_faulty_words, has_locked_words
-from quidflip.matching.parsing.titles import ParsedTitle, parse_title
+from quidflip.matching.parsing.titles import ParsedTitle, parse_title, read_wording
 from quidflip.matching.results import Comparable
 from quidflip.money import PENNY
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(slots=True, eq=False)
 class ParsedSale:
     comparable: Comparable
     title: ParsedTitle
     log_price: float
     conditions: frozenset[Role]
+
+    @property
+    def wording(self) -> tuple[str, ...]:
+        return read_wording(self.comparable.title)
 
     @property
     def is_faulty(self) -> bool:
@@ -36,6 +42,16 @@ def parse_sale(comparable: Comparable, condition: str = "") -> ParsedSale:
     )
 
 
+def remove_duplicates(sales: list[ParsedSale]) -> list[ParsedSale]:
+    """Keep the first of the sales that have one title, price and day."""
+    sales_by_key = {_build_duplicate_key(sale.comparable): sale for sale in reversed(sales)}
+    return list(sales_by_key.values())
+
+
+def _build_duplicate_key(comparable: Comparable) -> tuple[str, Decimal, date]:
+    return " ".join(comparable.title.casefold().split()), comparable.price_gbp, comparable.sold_at
+
+
 @lru_cache
 def _parse_condition(condition: str) -> frozenset[Role]:
     roles = {term.role for term in read_terms(condition.replace("(", " "))}
@@ -44,6 +60,6 @@ def _parse_condition(condition: str) -> frozenset[Role]:
     return frozenset(roles & {Role.FAULTY, Role.SEALED, Role.NEW})
 
 
-@lru_cache(TITLE_CACHE_SIZE)
+@lru_cache(SALE_CACHE_SIZE)
 def _describes_fault(text: str) -> bool:
     return has_faulty_words(text) or has_locked_words(text)

@@ -8,15 +8,23 @@ from typing import NamedTuple, Self
 
 from quidflip.matching.comparing.candidates import ProductSales
 from quidflip.matching.comparing.price_words import SaleGroup
-from quidflip.matching.comparing.prices import MIN_SALE_COUNT, calculate_quartiles, remove_outliers
-from quidflip.matching.comparing.sales import ParsedSale
+from quidflip.matching.comparing.prices import (
+    MIN_SALE_COUNT,
+    calculate_quartiles,
+    remove_outliers,
+    remove_rare_editions,
+)
+from quidflip.matching.comparing.sales import ParsedSale, remove_duplicates
 from quidflip.matching.comparing.similarity import Description, list_description
 from quidflip.matching.comparing.versions import (
     include_smaller_capacities,
+    select_compatible,
     select_condition,
+    select_near_median,
     select_version,
 )
 from quidflip.matching.lexing.terms import Role
+from quidflip.matching.parsing.details import Details
 from quidflip.matching.parsing.product_identity import Product
 from quidflip.matching.parsing.titles import ParsedTitle
 from quidflip.matching.results import ExclusionReason, Match, NoMatch, NoMatchReason
@@ -78,10 +86,28 @@ def select_version_sales(product_sales: ProductSales, version: Version) -> Selec
         sales = select_version(
             include_smaller_capacities(details, selection.sales), selection.sales
         )
+    version_sales = selection.sales
     selection = selection.keep_sales(sales, ExclusionReason.OTHER_VARIANT)
-    return selection.keep_sales(
+    selection = selection.keep_sales(
         select_condition(selection.sales, is_new=version.is_new), ExclusionReason.SEALED
     )
+    if not 0 < len(selection.sales) < MIN_SALE_COUNT:
+        return selection
+    reasons = dict.fromkeys(version_sales, ExclusionReason.OTHER_VARIANT)
+    if version.description is None:
+        reasons |= product_sales.uncertain_sales
+    return _complete_sample(selection, reasons, details)
+
+
+def _complete_sample(
+    selection: Selection, reasons: dict[ParsedSale, ExclusionReason], details: Details
+) -> Selection:
+    """Restore the used sales among reasons that fit details and sold at selection's price."""
+    nearby_sales = select_compatible(details, select_near_median(list(reasons), selection.sales))
+    used_sales = [sale for sale in nearby_sales if not (sale.conditions or sale.is_faulty)]
+    sales = remove_duplicates(selection.sales + used_sales)
+    restored_counts = Counter(reasons[sale] for sale in sales if sale not in selection.sales)
+    return Selection(sales, selection.exclusion_counts - restored_counts)
 
 
 def get_max_price_spread(product: Product) -> Decimal:
@@ -91,7 +117,9 @@ def get_max_price_spread(product: Product) -> Decimal:
 
 def value_selection(selection: Selection, group: SaleGroup, max_spread: Decimal) -> Match | NoMatch:
     """Return the valuation from a group of selection, with matched_query and category empty."""
-    selection = selection.keep_sales(group.sales, ExclusionReason.OTHER_VARIANT)
+    selection = selection.keep_sales(
+        remove_rare_editions(group.sales), ExclusionReason.OTHER_VARIANT
+    )
     min_sale_count = len(selection.sales) * (1 - MAX_OUTLIER_SHARE)
     selection = selection.keep_sales(remove_outliers(selection.sales), ExclusionReason.OUTLIER)
     sale_count = len(selection.sales)

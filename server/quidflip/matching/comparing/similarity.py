@@ -5,7 +5,7 @@ from collections import Counter, defaultdict
 
 from quidflip.matching.comparing.prices import MIN_SALE_COUNT
 from quidflip.matching.comparing.sales import ParsedSale
-from quidflip.matching.lexing.lexicon import is_everyday_word
+from quidflip.matching.lexing.lexicon import is_colour, is_everyday_word
 from quidflip.matching.parsing.titles import ParsedTitle
 
 MIN_SIMILARITY = 0.25
@@ -68,7 +68,15 @@ class DescriptionIndex:
             for score, sale in scored_sales
             if score >= MIN_RELATIVE_SIMILARITY * best_scores[-1]
         ]
-        return [] if _lacks_common_name(description, sales) else sales
+        if all(map(is_everyday_word, description)) and all(map(self._has_colourway_name, sales)):
+            return []  # A listing that says only "black" is no "Black Cat".
+        return [] if _has_other_colour(description, sales) else sales
+
+    def _has_colourway_name(self, sale: ParsedSale) -> bool:
+        return any(
+            self._frequencies[word] >= MIN_SALE_COUNT and not is_everyday_word(word)
+            for word in list_description(sale.title)
+        )
 
     def _build_vector(self, description: Description) -> Vector:
         weights = {
@@ -92,9 +100,10 @@ def _calculate_similarity(vector: Vector, other_vector: Vector) -> float:
     return math.fsum(vector[word] * other_vector[word] for word in shared_words)
 
 
-def _lacks_common_name(description: Description, sales: list[ParsedSale]) -> bool:
-    """Return whether description is only "black" and every one of sales is a "Black Cat"."""
-    if not sales or not all(map(is_everyday_word, description)):
+def _has_other_colour(description: Description, sales: list[ParsedSale]) -> bool:
+    """Return whether description replaces a colour that all sales have with one that none has."""
+    colours = set(filter(is_colour, description))
+    sale_colours = [set(filter(is_colour, sale.title.mentions)) for sale in sales]
+    if not sales or colours <= set.union(*sale_colours):
         return False
-    common_words = set.intersection(*(set(list_description(sale.title)) for sale in sales))
-    return not all(map(is_everyday_word, common_words))
+    return not set.intersection(*sale_colours) <= colours

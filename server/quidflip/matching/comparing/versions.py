@@ -11,9 +11,15 @@ from quidflip.matching.parsing.details import Details, parse_capacity_gb
 # Groups of sales whose median prices are within 10% count as equal in price.
 LOG_PRICE_TOLERANCE = math.log(1.1)
 SMALL_GROUP_TOLERANCE = math.log(1.2)
+# A doubtful sale that lowers a valuation does less harm than one that raises it.
+LOW_PRICE_TOLERANCE = math.log(1.35)
 # Sales at under half the price are of something else, such as an accessory that no file lists.
 MAX_LOG_DISCOUNT = math.log(2)
 
+# Another value of these is another item, where another capacity is only a little off in price.
+_EXCLUSIVE_DIMENSIONS = frozenset(
+    {"aperture", "chip", "fit", "mount", "movement", "size", "submodel"}
+)
 _UNSTATED: frozenset[str] = frozenset()
 _BODY = frozenset({"body"})
 _KIT = frozenset({"kit"})
@@ -24,7 +30,10 @@ SaleGroups = dict[frozenset[str], list[ParsedSale]]
 def select_version(details: Details, sales: list[ParsedSale]) -> list[ParsedSale]:
     """Keep the sales that agree with a listing's details, and the cheapest where it states none."""
     for dimension, values in details.items():
-        sales = _remove_conflicts(dimension, values, sales)
+        compatible_sales = _remove_conflicts(dimension, values, sales)
+        if _imply_other_value(dimension, compatible_sales, sales):
+            return []
+        sales = compatible_sales
     for dimension in details:
         sales = _prefer_stated(dimension, sales)
     dimensions = {dimension for sale in sales for dimension in sale.title.details}
@@ -33,6 +42,14 @@ def select_version(details: Details, sales: list[ParsedSale]) -> list[ParsedSale
             _select_plain if dimension in ("edition", "code", "bundle") else _select_cheapest
         )
         sales = select_sales(dimension, sales)
+    return sales
+
+
+def select_compatible(details: Details, sales: list[ParsedSale]) -> list[ParsedSale]:
+    """Keep the sales that contradict none of details. An edition may be only description."""
+    for dimension, values in details.items():
+        if dimension != "edition":
+            sales = _remove_conflicts(dimension, values, sales)
     return sales
 
 
@@ -73,12 +90,15 @@ def confirm_by_price(
     uncertain_sales: list[ParsedSale], sales: list[ParsedSale]
 ) -> list[ParsedSale]:
     """Return the uncertain_sales at the price of sales, when sales are too few by themselves."""
-    if not 0 < len(sales) < MIN_SALE_COUNT:
-        return []
-    median = calculate_median_log_price(sales)
-    return [
-        sale for sale in uncertain_sales if abs(sale.log_price - median) <= SMALL_GROUP_TOLERANCE
-    ]
+    return select_near_median(uncertain_sales, sales) if 0 < len(sales) < MIN_SALE_COUNT else []
+
+
+def select_near_median(
+    sales: list[ParsedSale], reference_sales: list[ParsedSale]
+) -> list[ParsedSale]:
+    median = calculate_median_log_price(reference_sales)
+    min_log_price, max_log_price = median - LOW_PRICE_TOLERANCE, median + SMALL_GROUP_TOLERANCE
+    return [sale for sale in sales if min_log_price <= sale.log_price <= max_log_price]
 
 
 def _calculate_premium(sales: list[ParsedSale], other_sales: list[ParsedSale]) -> float:
@@ -104,6 +124,21 @@ def _remove_conflicts(
         or any(_can_be_equal(dimension, value, other) for value in values for other in sale_values)
         for sale in group
     ]
+
+
+def _imply_other_value(
+    dimension: str, compatible_sales: list[ParsedSale], sales: list[ParsedSale]
+) -> bool:
+    """Return whether compatible_sales only omit the value that the other sales state."""
+    if dimension not in _EXCLUSIVE_DIMENSIONS or not compatible_sales:
+        return False
+    if any(dimension in sale.title.details for sale in compatible_sales):
+        return False
+    other_sales = [sale for sale in sales if dimension in sale.title.details]
+    return (
+        bool(other_sales)
+        and abs(_calculate_premium(compatible_sales, other_sales)) <= SMALL_GROUP_TOLERANCE
+    )
 
 
 def _can_be_equal(dimension: str, value: str, other_value: str) -> bool:
@@ -145,10 +180,7 @@ def _select_edition(edition: frozenset[str], sales: list[ParsedSale]) -> list[Pa
         and abs(_calculate_premium(plain_sales, named_sales)) <= SMALL_GROUP_TOLERANCE
     ):
         named_sales += plain_sales
-    kept_sales = set(named_sales)
-    return named_sales + confirm_by_price(
-        [sale for sale in sales if sale not in kept_sales], named_sales
-    )
+    return named_sales
 
 
 def _select_plain(dimension: str, sales: list[ParsedSale]) -> list[ParsedSale]:

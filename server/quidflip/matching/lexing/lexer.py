@@ -11,6 +11,7 @@ from quidflip.matching.lexing.word_classes import classify_word
 
 MAX_CODE_PREFIX_LENGTH = 3
 
+_CODE_ROLES = frozenset({Role.NUMBER, Role.CODE})
 _CODE_SUFFIXES = frozenset({"r", "s", "x"})
 _PLUS = LEXICON["plus"]
 _PLUS_SIGN = classify_word("+")
@@ -66,7 +67,9 @@ def _join_codes(phrases: list[tuple[str, Term]]) -> Terms:
     terms: list[Term] = [SEPARATOR, SEPARATOR]
     previous_phrase = ""
     for index, (phrase, term) in enumerate(phrases):
-        if _is_code_prefix(previous_phrase, terms[-1], terms[-2], term):
+        if term.role in _CODE_ROLES and _is_code_prefix(
+            previous_phrase, terms[-1], terms[-2], term
+        ):
             terms[-1] = classify_word(previous_phrase + term.text)
         elif len(phrase) == 1 and _is_code_suffix(terms[-1], term, phrases[index + 1 :]):
             terms[-1] = classify_word(terms[-1].text + phrase)
@@ -78,8 +81,6 @@ def _join_codes(phrases: list[tuple[str, Term]]) -> Terms:
 
 def _is_code_prefix(phrase: str, term: Term, previous_term: Term, next_term: Term) -> bool:
     if len(phrase) > MAX_CODE_PREFIX_LENGTH or not phrase.isalpha():
-        return False
-    if next_term.role not in (Role.NUMBER, Role.CODE):
         return False
     if "-" in next_term.text or is_numbered_word(phrase + next_term.text):
         return False
@@ -100,7 +101,7 @@ def _is_code_prefix(phrase: str, term: Term, previous_term: Term, next_term: Ter
 
 
 def _is_code_suffix(previous_term: Term, term: Term, next_phrases: list[tuple[str, Term]]) -> bool:
-    starts_code = bool(next_phrases) and next_phrases[0][1].role in (Role.NUMBER, Role.CODE)
+    starts_code = bool(next_phrases) and next_phrases[0][1].role in _CODE_ROLES
     is_open_code = previous_term.role is Role.CODE and previous_term.text[-1].isdigit()
     takes_suffix = previous_term.role is Role.NUMBER or (
         is_open_code and term.text in _CODE_SUFFIXES

@@ -27,6 +27,17 @@ def is_everyday_word(text: str) -> bool:
     return term is not None and term.role in (Role.COMMON, Role.COLOUR, Role.NOUN)
 
 
+def is_colour(text: str) -> bool:
+    term = LEXICON.get(text.replace(" ", ""))
+    return term is not None and term.role is Role.COLOUR
+
+
+def is_name_word(text: str) -> bool:
+    """Return whether text is a word that the vocabulary gives no other role."""
+    key = text.replace(" ", "")
+    return key.isalpha() and (key not in LEXICON or LEXICON[key].role is Role.WORD)
+
+
 def _list_entries() -> Iterator[tuple[str, Role, str | None]]:
     """Yield each entry with its role and brand. The first entry for a phrase has precedence."""
     for category in CATEGORIES.values():

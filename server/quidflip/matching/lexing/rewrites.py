@@ -15,6 +15,9 @@ _END = r"(?![a-z0-9])"
 _ZOOM_START = "10|11|12|14|16|17|18|24|28|55|70|75|100"
 _SIZE_LABEL = r"(?:(?:size|sz)s?[ .:(-]*(?:uk|us|eu)?|uk|eu)"
 
+# A word that skips the rewrites. The lookahead lists those that can start with four letters.
+PLAIN_WORD = r"(?!batt|gen|mark|men|size|sz|win|[vx]ii)[a-z]{4}[^\W_]*"
+
 # These all start with a digit, so other words skip them.
 NUMBER_REWRITES = (
     # Figures that identify nothing: "8-core", "90% battery", "7,1", "24MP", barcodes, "1080p".

@@ -5,11 +5,13 @@ import unicodedata
 from functools import lru_cache
 
 from quidflip.matching.lexing.lexicon import LEXICON
-from quidflip.matching.lexing.rewrites import NUMBER_REWRITES, OTHER_REWRITES
+from quidflip.matching.lexing.rewrites import NUMBER_REWRITES, OTHER_REWRITES, PLAIN_WORD
 from quidflip.matching.lexing.terms import FAMILY_ROLES, Role
 
 MAX_TEXT_LENGTH = 300
-TITLE_CACHE_SIZE = 12_000
+TITLE_CACHE_SIZE = 6_000
+# Holds the candidate sales of the most popular products, which are read again and again.
+SALE_CACHE_SIZE = 50_000
 WORD_CACHE_SIZE = 30_000
 MIN_STANDALONE_WORD_LENGTH = 4
 
@@ -17,9 +19,10 @@ _REWRITES = {
     f"rewrite_{index}": (re.compile(pattern), template)
     for index, (pattern, template) in enumerate(NUMBER_REWRITES + OTHER_REWRITES)
 }
-_GROUPS = [f"(?P<{name}>{pattern.pattern})" for name, (pattern, _) in _REWRITES.items()]
+# A named group at the end lets the engine reject a pattern by its first character.
+_GROUPS = [f"(?:{pattern.pattern})(?P<{name}>)" for name, (pattern, _) in _REWRITES.items()]
 _WORD_PATTERN = re.compile(
-    rf"(?! )(?:(?=\d)(?:{'|'.join(_GROUPS[: len(NUMBER_REWRITES)])})"
+    rf"(?! )(?:{PLAIN_WORD}|(?=\d)(?:{'|'.join(_GROUPS[: len(NUMBER_REWRITES)])})"
     rf"|{'|'.join(_GROUPS[len(NUMBER_REWRITES) :])}|\d+\.\d+|[^\W_]+)"
 )
 _DELETED_CHARACTER_PATTERN = re.compile(r"(?<=\d)['\u2019]s\b|['`\u2018\u2019\u0300-\u036f]")
@@ -38,8 +41,8 @@ def scan_words(text: str) -> tuple[str, ...]:
             words.extend(_split_compound(match.group()))
         else:
             pattern, template = _REWRITES[match.lastgroup]
-            first_group = _WORD_PATTERN.groupindex[match.lastgroup]
-            values = match.groups()[first_group : first_group + pattern.groups]
+            end_index = _WORD_PATTERN.groupindex[match.lastgroup] - 1
+            values = match.groups()[end_index - pattern.groups : end_index]
             words.extend(template.format(*values).split())
     return tuple(words)
 

@@ -65,7 +65,8 @@ def _find_singular(word: str) -> Term | None:
     if len(word) < MIN_PLURAL_LENGTH or not word.endswith("s"):
         return None
     is_es_plural = word.endswith(("ches", "shes", "sses", "xes"))
-    return LEXICON.get(word[:-2] if is_es_plural else word[:-1])
+    term = LEXICON.get(word[:-2] if is_es_plural else word[:-1])
+    return None if term and term.role is Role.NEW else term  # "Nibs" is no plural of "NIB".
 
 
 def _correct_spelling(word: str) -> Term | None:

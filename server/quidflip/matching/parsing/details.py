@@ -65,14 +65,16 @@ def _list_own_details(offer: Offer) -> Terms:
     is_computer = offer.category.has_components
     terms = []
     for index, term in enumerate(offer.extras):
-        is_chip = (
-            is_computer and term.role is not Role.NUMBER and is_option(term, offer.category_name)
+        is_own_option = (
+            (is_computer or offer.category.has_fit)  # "With M1 chip", "for Sony E-mount".
+            and term.role is not Role.NUMBER
+            and is_option(term, offer.category_name)
         )
         describes_extra = any(
             later.role in OBJECT_ROLES and not (is_computer and is_component(later))
             for later in offer.extras[index + 1 : index + 3]
         )
-        if (is_chip or term.dimension == "capacity") and not describes_extra:
+        if (is_own_option or term.dimension == "capacity") and not describes_extra:
             terms.append(term)
     return tuple(terms)
 

@@ -21,12 +21,15 @@ MAX_SIBLING_DISTANCE = 3
 _COUNT_WORDS = frozenset({"two", "three", "four", "five", "six", "ten"})
 _TRAILING_COUNT_PATTERN = re.compile(r"x(?:[2-9]|[1-5]0)")
 _OPENING_ROLES = frozenset({Role.FILLER, Role.SEPARATOR, Role.SEALED, Role.NEW, Role.STOP})
+_KIND_ROLES = frozenset({Role.NOUN, Role.REPLICA, Role.BOX_ONLY})
 _LIST_ROLES = frozenset({Role.SEPARATOR, Role.OR, Role.AND, Role.VARIANT, Role.LINE})
 
 
 def classify_kind(offer: Offer, model: Term | None) -> OfferKind:
     terms = offer.subject + offer.extras
     for index, term in enumerate(terms):
+        if term.role not in _KIND_ROLES:
+            continue
         previous_term = get_term(terms, index - 1)
         if previous_term.role is Role.WITHOUT:
             if term.role is Role.NOUN and offer.is_own_noun(term):

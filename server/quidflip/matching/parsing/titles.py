@@ -1,12 +1,19 @@
 """Parses a title into what identifies its product and the kind of offer that it makes."""
 
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from itertools import groupby
-from typing import NamedTuple
 
 from quidflip.matching.lexing.lexer import read_terms
-from quidflip.matching.lexing.scanner import TITLE_CACHE_SIZE
-from quidflip.matching.lexing.terms import FILLER, MODEL_ROLES, WORD_ROLES, Role, Terms, get_term
+from quidflip.matching.lexing.scanner import SALE_CACHE_SIZE, TITLE_CACHE_SIZE
+from quidflip.matching.lexing.terms import (
+    FILLER,
+    MODEL_ROLES,
+    SEPARATOR,
+    WORD_ROLES,
+    Role,
+    Terms,
+    get_term,
+)
 from quidflip.matching.lexing.vocabulary_files import ACCESSORY_CATEGORY, UNKNOWN_CATEGORY
 from quidflip.matching.parsing.details import Details, is_option, read_details
 from quidflip.matching.parsing.editions import list_unverified_words
@@ -27,43 +34,65 @@ _SPARE_ROLES = frozenset({Role.ACCESSORY, Role.FITTED_PART, Role.PART})
 _NAMED_DIMENSIONS = frozenset({"capacity", "year", "aperture", "length", "volume", "screen"})
 
 
-class ParsedTitle(NamedTuple):
-    product: Product
-    details: Details
-    conditions: frozenset[Role]
-    category: str
-    display_name: str
-    unverified_words: frozenset[str]  # They may name an accessory, unless a sale has them too.
-    mentions: tuple[str, ...]  # Every word about the subject, whether or not it is in the name.
-    wording: frozenset[str] = frozenset()  # mentions, with the sales talk and the extras.
+class ParsedTitle:
+    """Most candidate sales are dropped on their product alone, so the rest is read on demand."""
+
+    def __init__(self, terms: Terms) -> None:
+        self._terms = terms
+        self._offer = offer = identify_software(read_offer(terms))
+        is_software = offer.category_name in SOFTWARE_CATEGORIES
+        self._name = read_software_name(offer) if is_software else read_name(offer)
+        details = self.details if offer.category.identifying_details else {}
+        self.product = build_product(offer, self._name, details)
+
+    @cached_property
+    def details(self) -> Details:
+        return _build_details(self._offer, self._name)
+
+    @cached_property
+    def conditions(self) -> frozenset[Role]:
+        return _list_conditions(self._terms)
+
+    @property
+    def category(self) -> str:
+        return _get_category(self.product)
+
+    @cached_property
+    def display_name(self) -> str:
+        return _build_display_name(self._offer, self._name, self.details)
+
+    @cached_property
+    def unverified_words(self) -> frozenset[str]:
+        """Words that may name an accessory, unless a sale has them too."""
+        return list_unverified_words(self._offer)
+
+    @cached_property
+    def mentions(self) -> tuple[str, ...]:
+        """Every word about the subject, whether or not it is in the name."""
+        texts = (term.text for term in self._offer.subject if term.role in _MENTION_ROLES)
+        return tuple(dict.fromkeys(texts))
 
 
-@lru_cache(TITLE_CACHE_SIZE)
+@lru_cache(SALE_CACHE_SIZE)
 def parse_title(title: str) -> ParsedTitle:
-    terms = read_terms(title)
-    wording = frozenset(term.text for term in terms if term.role in _WORDING_ROLES and term.text)
-    # Titles that differ only in their sales talk share the rest of the work.
-    masked_terms = (FILLER if term.role is Role.FILLER else term for term in terms)
-    return _parse_terms(tuple(term for term, _ in groupby(masked_terms)))._replace(wording=wording)
+    # Titles that differ only in their sales talk share one result.
+    masked_terms = (FILLER if term.role is Role.FILLER else term for term in read_terms(title))
+    terms = [term for term, _ in groupby(masked_terms)]
+    while terms and terms[-1] in (FILLER, SEPARATOR):
+        terms.pop()
+    return _parse_terms(tuple(terms))
+
+
+@lru_cache(SALE_CACHE_SIZE)
+def read_wording(title: str) -> tuple[str, ...]:
+    """Return the distinct words of title, including its sales talk and its extras."""
+    texts = {term.text for term in read_terms(title) if term.role in _WORDING_ROLES}
+    return tuple(sorted(texts - {""}))
 
 
 @lru_cache(TITLE_CACHE_SIZE)
 def _parse_terms(terms: Terms) -> ParsedTitle:
-    offer = identify_software(read_offer(terms))
-    is_software = offer.category_name in SOFTWARE_CATEGORIES
-    name = read_software_name(offer) if is_software else read_name(offer)
-    details = _build_details(offer, name)
-    product = build_product(offer, name, details)
-    mentions = (term.text for term in offer.subject if term.role in _MENTION_ROLES)
-    return ParsedTitle(
-        product=product,
-        details=details,
-        conditions=_list_conditions(terms),
-        category=_get_category(product),
-        display_name=_build_display_name(offer, name, details),
-        unverified_words=list_unverified_words(offer),
-        mentions=tuple(dict.fromkeys(mentions)),
-    )
+    return ParsedTitle(terms)
 
 
 def _build_details(offer: Offer, name: Name) -> Details:
