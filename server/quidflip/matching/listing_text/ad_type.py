@@ -3,8 +3,10 @@
 import re
 from decimal import Decimal
 
-from quidflip.matching.listing_text.mentions import has_assertion
+from quidflip.matching.lexing.lexer import read_terms
+from quidflip.matching.listing_text.mentions import find_assertions, has_assertion
 from quidflip.matching.listing_text.normalization import normalize_text
+from quidflip.matching.parsing.titles import parse_title
 
 MAX_NOMINAL_PRICE_GBP = 1
 MAX_MEDIAN_FOR_NOMINAL_PRICE_GBP = 50
@@ -23,7 +25,9 @@ _STATED_PRICE_PATTERN = re.compile(
 
 
 def is_not_for_sale(title: str, description: str) -> bool:
-    """Recognise wanted, we-buy, swap-only, hire, service and already-sold ads."""
+    """Recognise wanted, we-buy, swap-only, hire, service and already-sold ads, and substitutes."""
+    if _describes_substitute(title, description):
+        return True
     title_text = normalize_text(title)
     full_text = normalize_text(f"{title}\n{description}")
     if has_assertion(title_text, "ads", "titles") or has_assertion(full_text, "ads", "mentions"):
@@ -36,6 +40,16 @@ def is_not_for_sale(title: str, description: str) -> bool:
             and has_assertion(full_text, "ads", "service_cues")
         )
     ) and not has_assertion(full_text, "ads", "sale_offers")
+
+
+def _describes_substitute(title: str, description: str) -> bool:
+    """Return whether description offers only the box or a replica of the item in title."""
+    text = normalize_text(description)
+    return has_assertion(text, "substitutes", "mentions") or any(
+        parse_title(title).category in term.categories
+        for absence in find_assertions(text, "substitutes", "absences")
+        for term in read_terms(absence.phrase)
+    )
 
 
 def is_placeholder_price(
