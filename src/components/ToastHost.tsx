@@ -19,7 +19,11 @@ const ToastMessage = ({ icon, message }: ToastMessageProps) => {
   const { colors, cardShadow } = useTheme();
   return (
     <View
-      style={[styles.toast, cardShadow, { backgroundColor: colors.primary }]}
+      style={[
+        styles.toast,
+        cardShadow,
+        { backgroundColor: colors.primary, borderColor: colors.background },
+      ]}
     >
       <Icon name={icon} size={20} color="onPrimary" />
       <AppText variant="subheadStrong" color="onPrimary" style={styles.message}>
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
+    borderWidth: 1,
     borderRadius: radii.panel,
   },
   message: { flexShrink: 1 },
