@@ -26,7 +26,7 @@ export const createNativeServices = (
   storage: createAsyncStorage('quidflip'),
   haptics,
   location: locationService,
-  network: createNetworkMonitor(config.apiUrl),
+  network: createNetworkMonitor(),
   crashReporter: createCrashReporter(Config.SENTRY_DSN),
   clipboard: { setText: text => Clipboard.setString(text) },
   splash: { hide: () => BootSplash.hide({ fade: true }) },

@@ -1,20 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 import type { NetworkMonitor } from '../device.types';
 
-export const createNetworkMonitor = (apiUrl: string): NetworkMonitor => {
-  // iOS has no native reachability check, and the default probe is a third party's URL.
-  // Any response shows that the device is online; a failing server is a separate state.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async () => true,
-  });
+export const createNetworkMonitor = (): NetworkMonitor => {
+  // iOS has no native reachability check, and the library would poll a third
+  // party's URL. With that off, isInternetReachable is always false on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
     subscribe: listener =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+        const isUnreachable =
+          Platform.OS === 'android' && isInternetReachable === false;
+        listener(isConnected !== false && !isUnreachable);
+      }),
   };
 };

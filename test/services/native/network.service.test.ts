@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 import { createNetworkMonitor } from '../../../src/services/native/network.service';
 
@@ -7,34 +8,33 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
 }));
 
-const API_URL = 'https://api.example.com';
-
 test.each([
-  { isConnected: true, isInternetReachable: true, isOnline: true },
-  { isConnected: true, isInternetReachable: null, isOnline: true },
-  { isConnected: null, isInternetReachable: null, isOnline: true },
-  { isConnected: true, isInternetReachable: false, isOnline: false },
-  { isConnected: false, isInternetReachable: null, isOnline: false },
-])(
-  'reports online=$isOnline for connected=$isConnected and reachable=$isInternetReachable',
-  ({ isOnline, ...state }) => {
+  ['android', true, true, true],
+  ['android', true, null, true],
+  ['android', null, null, true],
+  ['android', true, false, false],
+  ['android', false, null, false],
+  ['ios', true, false, true],
+  ['ios', null, null, true],
+  ['ios', false, false, false],
+] as const)(
+  'on %s, connected=%p and reachable=%p gives online=%p',
+  (platform, isConnected, isInternetReachable, expectedIsOnline) => {
+    jest.replaceProperty(Platform, 'OS', platform);
     (NetInfo.addEventListener as jest.Mock).mockImplementationOnce(emitState =>
-      emitState(state),
+      emitState({ isConnected, isInternetReachable }),
     );
     const listener = jest.fn();
 
-    createNetworkMonitor(API_URL).subscribe(listener);
+    createNetworkMonitor().subscribe(listener);
 
-    expect(listener).toHaveBeenCalledWith(isOnline);
+    expect(listener).toHaveBeenCalledWith(expectedIsOnline);
   },
 );
 
-test('probes reachability against the API', () => {
-  createNetworkMonitor(API_URL);
+test('turns off the reachability probe', () => {
+  createNetworkMonitor();
+  const [configuration] = (NetInfo.configure as jest.Mock).mock.lastCall;
 
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({
-      reachabilityUrl: 'https://api.example.com/health',
-    }),
-  );
+  expect(configuration.reachabilityShouldRun()).toBe(false);
 });
