@@ -35,7 +35,9 @@ def _infer_from_component(
     """Tell a component from a computer that contains it."""
     own_category = component.categories[0]
     nouns = [term for term in terms if term.role in OBJECT_ROLES]
-    computer_nouns = [noun for noun in nouns if _intersect(noun.categories, _COMPUTER_CATEGORIES)]
+    computer_nouns = [
+        noun for noun in nouns if _intersect_categories(noun.categories, _COMPUTER_CATEGORIES)
+    ]
     components = [term for term in terms if term.role is not Role.BRAND and is_component(term)]
     has_own_noun = any(own_category in noun.categories for noun in nouns)
     has_other_component = any(own_category not in term.categories for term in components)
@@ -43,7 +45,7 @@ def _infer_from_component(
         is_noun_first = terms.index(computer_nouns[0]) < terms.index(component)
         if has_other_component or is_noun_first or not has_own_noun:
             return computer_nouns[0].categories[:1]
-    brand_computers = _intersect(brand_categories, _COMPUTER_CATEGORIES)
+    brand_computers = _intersect_categories(brand_categories, _COMPUTER_CATEGORIES)
     has_computer_brand = brand_computers and own_category not in brand_categories
     has_screen = any(term.dimension == "screen" for term in terms)
     if has_other_component or ((has_computer_brand or has_screen) and not has_own_noun):
@@ -58,7 +60,7 @@ def _infer_from_nouns(terms: Terms, brand_categories: tuple[str, ...]) -> tuple[
         if term.role in OBJECT_ROLES and get_term(terms, index + 1).role is not Role.NOUN
     ]
     for noun in sorted(nouns, key=lambda term: term.role is not Role.NOUN):
-        if shared_categories := _intersect(noun.categories, brand_categories):
+        if shared_categories := _intersect_categories(noun.categories, brand_categories):
             return shared_categories[:1]
     return next((noun.categories[:1] for noun in nouns if noun.role is Role.NOUN), ())
 
@@ -85,5 +87,7 @@ def _infer_from_brand(brand: Term) -> tuple[str, ...]:
     return (next(main_categories, UNKNOWN_CATEGORY), *brand.categories)
 
 
-def _intersect(categories: tuple[str, ...], other_categories: tuple[str, ...]) -> tuple[str, ...]:
+def _intersect_categories(
+    categories: tuple[str, ...], other_categories: tuple[str, ...]
+) -> tuple[str, ...]:
     return tuple(name for name in categories if name in other_categories)
