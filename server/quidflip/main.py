@@ -10,6 +10,7 @@ from quidflip.accounts.router import router as accounts_router
 from quidflip.adapters import Adapters
 from quidflip.alerts.router import router as alerts_router
 from quidflip.auth.router import router as auth_router
+from quidflip.cache_control import NoStoreMiddleware
 from quidflip.checks.router import router as checks_router
 from quidflip.database import create_database_engine, set_statement_timeout
 from quidflip.deck.router import router as deck_router
@@ -67,6 +68,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=settings.max_body_bytes)
     app.add_middleware(RequestLimitMiddleware, settings=settings)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
