@@ -33,7 +33,7 @@ class ParsedSale:
 
 def parse_sale(comparable: Comparable, condition: str = "") -> ParsedSale:
     """Parse a sale. condition is the marketplace's label, such as "For parts or not working"."""
-    title = parse_title(comparable.title)
+    title = _parse_sale_title(comparable.title)
     return ParsedSale(
         comparable=comparable,
         title=title,
@@ -50,6 +50,12 @@ def remove_duplicates(sales: list[ParsedSale]) -> list[ParsedSale]:
 
 def _build_duplicate_key(comparable: Comparable) -> tuple[str, Decimal, date]:
     return " ".join(comparable.title.casefold().split()), comparable.price_gbp, comparable.sold_at
+
+
+@lru_cache(SALE_CACHE_SIZE)
+def _parse_sale_title(title: str) -> ParsedTitle:
+    """Keep sales in a larger cache of their own, which an import of listings does not fill."""
+    return parse_title(title)
 
 
 @lru_cache

@@ -73,7 +73,7 @@ class ParsedTitle:
         return tuple(dict.fromkeys(texts))
 
 
-@lru_cache(SALE_CACHE_SIZE)
+@lru_cache(TITLE_CACHE_SIZE)
 def parse_title(title: str) -> ParsedTitle:
     # Titles that differ only in their sales talk share one result.
     masked_terms = (FILLER if term.role is Role.FILLER else term for term in read_terms(title))
