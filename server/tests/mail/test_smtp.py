@@ -50,11 +50,11 @@ def test_message_arrives_with_its_origin_headers(send_email):
 
 
 def test_starttls_logs_in_with_the_configured_credentials(send_email, trusted_context):
-    def authenticate(_server, _session, _envelope, _mechanism, credentials):
+    def check_credentials(_server, _session, _envelope, _mechanism, credentials):
         return AuthResult(success=credentials == (b"quidflip", b"secret"), handled=False)
 
     with run_smtp_server(
-        tls_context=trusted_context, authenticator=authenticate, auth_required=True
+        tls_context=trusted_context, authenticator=check_credentials, auth_required=True
     ) as inbox:
         send_email(
             inbox.port,
