@@ -71,7 +71,6 @@ def import_sale_file(
     # Also when no sale changed: an interrupted run may have stored the changes already.
     if summary.imported_count:
         mark_listings_outdated_in_batches(session)
-        session.commit()
     return summary
 
 
